@@ -1,0 +1,5 @@
+import type { HostContext } from './host-context';
+
+export function createHostCloud(_context: HostContext): object {
+  return {};
+}

@@ -1,0 +1,2 @@
+export { getCollisionKey, type LocalLibrary } from './local-library';
+export { LocalLibraryProvider, useLocalLibrary } from './local-library-provider';

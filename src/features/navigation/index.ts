@@ -1,0 +1,5 @@
+export * from './file-reference';
+export * from './pane-controls';
+export * from './route-params';
+export * from './use-navigator';
+export * from './workspace';

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+export function RemoteBrowserScreen(_props: Record<string, unknown>): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useSiteImport(): { importSites: () => void; exportSites: () => void } {
+  return { importSites() {}, exportSites() {} };
+}

@@ -1,0 +1,3 @@
+export function useUploadPicker(): (target: { bookmarkId: string; path: string }) => void {
+  return () => {};
+}

@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+import type { Platform } from './platform';
+
+export type { FileSystem } from './file-system';
+export type { Platform } from './platform';
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = use(PlatformContext);
+  if (!platform) throw new Error('usePlatform requires a PlatformContext ancestor');
+  return platform;
+}

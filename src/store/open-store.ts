@@ -1,0 +1,51 @@
+import { createStore, type Store } from 'tinybase/store';
+
+import { createAppStore, type AppStore } from './app-store';
+
+/** Increase it, and migrate in `openStore`, when a released table or setting changes its shape. */
+const SCHEMA_VERSION = 1;
+
+/** Both methods reject on failure, unlike those of a TinyBase persister. */
+export interface StorePersister {
+  loadContent(): Promise<void>;
+  saveContent(): Promise<void>;
+}
+
+export type CreatePersister = (store: Store) => Promise<StorePersister>;
+
+/** Loads the store and saves it after every change. Nothing is saved if loading fails. */
+export async function openStore(
+  createPersister: CreatePersister,
+  onSaveError: (error: unknown) => void,
+): Promise<AppStore> {
+  const store = createStore();
+  const persister = await createPersister(store);
+  await persister.loadContent();
+
+  const storedVersion = store.getValue('schemaVersion') ?? SCHEMA_VERSION;
+  if (storedVersion !== SCHEMA_VERSION) {
+    throw new Error(
+      `schemaVersion must be ${SCHEMA_VERSION}, received ${JSON.stringify(storedVersion)}`,
+    );
+  }
+  store.setValue('schemaVersion', SCHEMA_VERSION);
+
+  let runningSave: Promise<unknown> = Promise.resolve();
+  let queuedSave: Promise<void> | undefined;
+
+  // Changes made during a save share the next one.
+  function flushChanges(): Promise<void> {
+    if (!queuedSave) {
+      queuedSave = runningSave.then(() => {
+        queuedSave = undefined;
+        return persister.saveContent();
+      });
+      runningSave = queuedSave.catch(onSaveError);
+    }
+    return queuedSave;
+  }
+
+  store.addTablesListener(() => void flushChanges());
+  store.addValuesListener(() => void flushChanges());
+  return createAppStore(store, flushChanges);
+}
