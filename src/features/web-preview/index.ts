@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
-export function WebPreviewScreen(_props: Record<string, unknown>): ReactNode {
+
+export { getPublicUrl } from './public-url';
+export function WebPreviewScreen(_props: { bookmarkId: string; path?: string }): ReactNode {
   return null;
 }
