@@ -36,16 +36,22 @@ export function formatListedFile({ name, stats, linkTarget }: ListedFile): strin
   return `${columns.join(' ')} ${formatDate(stats.mtime)} ${name}${suffix}`;
 }
 
+async function readListedFile(localPath: string, name: string): Promise<ListedFile> {
+  const stats = await fs.lstat(localPath);
+  const linkTarget = stats.isSymbolicLink() ? await fs.readlink(localPath) : undefined;
+  return { name, stats, linkTarget };
+}
+
 /**
  * Behaves as a Unix FTP server does. The default of ftp-srv follows links in listings and deletes,
  * truncates a file when an upload restarts, and deletes a file that it cannot open for writing.
  */
 export class UnixFileSystem extends FileSystem {
   override async get(remotePath: string): Promise<object> {
-    const stats = await fs.stat(this.getLocalPath(remotePath));
+    const localPath = this.getLocalPath(remotePath);
+    const stats = await fs.stat(localPath);
     return {
-      name: path.posix.basename(remotePath),
-      stats,
+      ...(await readListedFile(localPath, path.posix.basename(remotePath))),
       // ftp-srv replaces the number 0 in a SIZE reply with a default text.
       size: String(stats.size),
       mtime: stats.mtime,
@@ -57,12 +63,7 @@ export class UnixFileSystem extends FileSystem {
     const directory = this.getLocalPath(remotePath);
     const names = ['.', ...(await fs.readdir(directory))];
     const results = await Promise.allSettled(
-      names.map(async (name) => {
-        const localPath = `${directory}/${name}`;
-        const stats = await fs.lstat(localPath);
-        const linkTarget = stats.isSymbolicLink() ? await fs.readlink(localPath) : undefined;
-        return { name, stats, linkTarget };
-      }),
+      names.map((name) => readListedFile(`${directory}/${name}`, name)),
     );
     // Another connection may rename or delete an entry between readdir and lstat.
     return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));

@@ -5,6 +5,7 @@ import { FtpSrv, type FtpConnection, type FtpServerOptions } from 'ftp-srv';
 
 import { createCertificate, type Certificate } from './certificate';
 import { formatListedFile, UnixFileSystem } from './ftp-file-system';
+import { PassiveConnector } from './ftp-passive-connector';
 
 export interface FtpServerConfig {
   protocol: 'ftp' | 'ftps_explicit' | 'ftps_implicit';
@@ -31,6 +32,8 @@ interface ParsedCommand {
 /** Members that the type declarations of ftp-srv omit. */
 interface Connection extends FtpConnection {
   commandSocket: Socket;
+  authenticated?: boolean;
+  connector: { end(): void };
   commands: {
     parse(line: string): ParsedCommand;
     handle(line: string): Promise<void>;
@@ -60,8 +63,34 @@ function parseCommand(line: string): ParsedCommand {
   return { directive, arg: argumentWords.join(' ') || null, flags: [] };
 }
 
+async function enterPassiveMode(
+  connection: Connection,
+  directive: string,
+  certificate: Certificate | null,
+): Promise<void> {
+  const connector = new PassiveConnector(connection.secure ? certificate : null);
+  connection.connector.end();
+  connection.connector = connector;
+  const port = await connector.listen(LOOPBACK_ADDRESS);
+  const address = `${LOOPBACK_ADDRESS.replaceAll('.', ',')},${port >> 8},${port & 0xff}`;
+  if (directive === 'EPSV') await connection.reply(229, `Entering Passive Mode (|||${port}|)`);
+  else await connection.reply(227, `Entering Passive Mode (${address})`);
+}
+
+async function runCommand(
+  connection: Connection,
+  line: string,
+  certificate: Certificate | null,
+): Promise<void> {
+  if (connection.commandSocket.destroyed) return;
+  const { directive } = parseCommand(line);
+  const isPassiveCommand = connection.authenticated && ['EPSV', 'PASV'].includes(directive);
+  if (isPassiveCommand) await enterPassiveMode(connection, directive, certificate);
+  else await connection.commands.handle(line);
+}
+
 /** ftp-srv runs commands from separate packets concurrently, which reorders their replies. */
-function runCommandsInOrder(connection: Connection): void {
+function runCommandsInOrder(connection: Connection, certificate: Certificate | null): void {
   const decoder = new StringDecoder('utf8');
   let partialLine = '';
   let lastCommand = Promise.resolve();
@@ -72,7 +101,7 @@ function runCommandsInOrder(connection: Connection): void {
     partialLine = lines.pop() ?? '';
     for (const line of lines) {
       lastCommand = lastCommand
-        .then(() => connection.commands.handle(line))
+        .then(() => runCommand(connection, line, certificate))
         .catch(() => void connection.commandSocket.destroy());
     }
   });
@@ -90,17 +119,16 @@ function createServer(options: FtpServerOptions): FtpSrv & { server: Server } {
 
 export async function startFtpServer(config: FtpServerConfig): Promise<RunningFtpServer> {
   const scheme = config.protocol === 'ftps_implicit' ? 'ftps' : 'ftp';
+  const certificate =
+    config.protocol === 'ftp' ? null : (config.certificate ?? createCertificate());
   const ftpServer = createServer({
     url: `${scheme}://${LOOPBACK_ADDRESS}:${config.port}`,
-    pasv_url: LOOPBACK_ADDRESS,
-    pasv_min: 0,
-    pasv_max: 0,
-    tls: config.protocol === 'ftp' ? false : (config.certificate ?? createCertificate()),
+    tls: certificate ?? false,
     file_format: formatListedFile as unknown as FtpServerOptions['file_format'],
     log: silentLogger,
   });
   ftpServer.addListener('connect', ({ connection }: { connection: Connection }) =>
-    runCommandsInOrder(connection),
+    runCommandsInOrder(connection, certificate),
   );
   ftpServer.on('login', ({ connection, username, password }, resolve, reject) => {
     if (username !== config.username || password !== config.password) {
