@@ -1,7 +1,5 @@
-import type { ReactNode } from 'react';
-export function MasterPasswordProvider({ children }: { children: ReactNode }) {
-  return children;
-}
-export function LockGate({ children }: { children: ReactNode }) {
-  return children;
-}
+export { LockGate } from './lock-gate';
+export { MasterPasswordProvider } from './master-password-provider';
+export { openVault } from './vault';
+export { useVault, useVaultState } from './vault-context';
+export type { Credential, NamedKeyPair, Vault } from './vault-types';

@@ -1,0 +1,49 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, ErrorText, Row, StateView } from '@/ui';
+
+import { useVault } from './vault-context';
+
+/** Explains and confirms the reset. It is not a sheet, because sheets are hidden while locked. */
+export function ResetView({ onCancel }: { onCancel: () => void }) {
+  const vault = useVault();
+  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+
+  function resetVault() {
+    setStatus('running');
+    vault.reset().catch(() => setStatus('failed'));
+  }
+
+  return (
+    <StateView
+      icon={TriangleAlert}
+      color="danger"
+      title="Reset the master password?"
+      message="It can't be recovered. After a reset, each site asks for its login again."
+      actions={[
+        { label: 'Keep my logins', onPress: onCancel, isDisabled: status === 'running' },
+        {
+          label: 'Delete logins and reset',
+          variant: 'danger',
+          isBusy: status === 'running',
+          onPress: resetVault,
+        },
+      ]}
+    >
+      <View style={styles.details}>
+        <Card>
+          <Row
+            title="Deleted"
+            subtitle="Saved passwords and private keys, cached listings, copies of server files and their earlier versions."
+          />
+          <Row title="Kept" subtitle="Your sites, Local Files, and edits that aren't uploaded yet." />
+        </Card>
+        {status === 'failed' && <ErrorText>{"The reset didn't finish. Try again."}</ErrorText>}
+      </View>
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({ details: { width: '100%', maxWidth: 400, gap: 8 } });
