@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Stats } from 'node:fs';
 import fs from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 
 import type { FileKind, FileStatus } from '@engine/native/FileAccess.nitro';
 import type { FileAccess } from '@engine/native/interfaces';
@@ -36,6 +37,23 @@ async function createDirectory(path: string): Promise<void> {
   await fs.mkdir(path, { recursive: true });
 }
 
+async function renamePath(sourcePath: string, targetPath: string): Promise<void> {
+  try {
+    await fs.rename(sourcePath, targetPath);
+  } catch (error) {
+    // An app's container is one file system; a desktop's directories may be on several.
+    if ((error as NodeJS.ErrnoException).code !== 'EXDEV') throw error;
+    const siblingPath = join(dirname(targetPath), `.${randomUUID()}`);
+    try {
+      await fs.copyFile(sourcePath, siblingPath);
+      await fs.rename(siblingPath, targetPath);
+    } finally {
+      await fs.rm(siblingPath, { force: true });
+    }
+    await fs.rm(sourcePath);
+  }
+}
+
 async function getFreeByteCount(path: string): Promise<number> {
   const { bavail, bsize } = await fs.statfs(path);
   return bavail * bsize;
@@ -49,7 +67,7 @@ export function createNodeFileAccess(): FileAccess {
     listDirectory: (path) => translateErrors(() => listDirectory(path)),
     createDirectory: (path) => translateErrors(() => createDirectory(path)),
     renamePath: (sourcePath, targetPath) =>
-      translateErrors(() => fs.rename(sourcePath, targetPath)),
+      translateErrors(() => renamePath(sourcePath, targetPath)),
     removePath: (path) => translateErrors(() => fs.rm(path, { recursive: true, force: true })),
     getFreeByteCount: (path) => translateErrors(() => getFreeByteCount(path)),
   };

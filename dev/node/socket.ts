@@ -26,7 +26,7 @@ export class NodeSocket implements Socket {
   private readonly closeController = new AbortController();
   private readonly closeSignal = this.closeController.signal;
   private stream: net.Socket;
-  private reader: StreamReader;
+  private readonly reader: StreamReader;
   private inflatingReader?: StreamReader;
   private deflater?: Deflater;
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -79,7 +79,7 @@ export class NodeSocket implements Socket {
       });
       tlsSocket.on('session', (session: Buffer) => (this.tlsSession = session));
       this.stream = tlsSocket;
-      this.reader = new StreamReader(tlsSocket, this.closeSignal);
+      this.reader.attachStream(tlsSocket);
       await waitForResult(once(tlsSocket, 'secureConnect'), timeoutMs, this.closeSignal);
       this.tlsInfo = getTlsInfo(tlsSocket, serverName, source?.tlsInfo);
       return this.tlsInfo;

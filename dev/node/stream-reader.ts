@@ -17,18 +17,24 @@ export class StreamReader {
   private notify = () => {};
 
   constructor(
-    private readonly stream: Readable,
+    private stream: Readable,
     private readonly closeSignal: AbortSignal,
   ) {
+    this.attachStream(stream);
+  }
+
+  /** Continues on `stream`, as after a TLS upgrade. A pending read stays pending. */
+  attachStream(stream: Readable): void {
+    this.stream = stream;
     stream.on('data', (chunk: Uint8Array) => {
       this.chunks.push(chunk);
       this.bufferedByteCount += chunk.length;
       if (this.bufferedByteCount >= MAX_BUFFERED_BYTE_COUNT) stream.pause();
       this.notify();
     });
-    stream.on('end', () => this.end());
-    stream.on('close', () => this.end());
-    stream.on('error', (error) => this.end(toSystemError(error)));
+    stream.on('end', () => this.end(stream));
+    stream.on('close', () => this.end(stream));
+    stream.on('error', (error) => this.end(stream, toSystemError(error)));
   }
 
   get hasBufferedBytes(): boolean {
@@ -65,8 +71,8 @@ export class StreamReader {
     return output;
   }
 
-  private end(error?: Error): void {
-    if (this.isEnded) return;
+  private end(stream: Readable, error?: Error): void {
+    if (this.isEnded || stream !== this.stream) return;
     this.isEnded = true;
     this.error = error;
     this.notify();
