@@ -4,10 +4,10 @@ const { createTransform, moduleNameMapper, transformIgnorePatterns } = require('
 module.exports = {
   testEnvironment: '<rootDir>/test/native/environment.js',
   setupFiles: ['<rootDir>/test/native/setup.js'],
-  testMatch: ['<rootDir>/test/{native,engine/contract}/**/*.test.ts'],
+  testMatch: ['<rootDir>/test/{native,engine/archive,engine/contract}/**/*.test.ts'],
   testTimeout: 60_000,
   moduleNameMapper: {
-    '/test-dependencies$': '<rootDir>/test/native/native-dependencies.ts',
+    '/node-implementations$': '<rootDir>/test/native/native-implementations.ts',
     ...moduleNameMapper,
   },
   transform: createTransform('android'),

@@ -1,4 +1,20 @@
-// jest.native.config.js maps this module to test/native/native-dependencies.ts, so that one test file
-// runs on the Node implementations under `npm test` and on the C++ under `npm run test:native`.
-export { createNodeFileAccess as createTestFileAccess } from '../../dev/node/file-access';
-export { createNodeNetwork as createTestNetwork } from '../../dev/node/network';
+import { randomBytes } from 'node:crypto';
+
+import type { EngineDependencies } from '@engine';
+
+import { deriveArgon2Key, createTestFileAccess, createTestNetwork } from './node-implementations';
+
+export { createTestFileAccess, createTestNetwork };
+
+/** The system trusts no certificate, so every FTPS login reaches `verifyIdentity`. */
+export function createTestDependencies(stateDirectory: string): EngineDependencies {
+  return {
+    network: createTestNetwork(),
+    fileAccess: createTestFileAccess(),
+    stateDirectory,
+    verifyCertificateChain: async () => false,
+    runBackgroundTask: (task) => task(),
+    getRandomBytes: (byteCount) => randomBytes(byteCount),
+    deriveArgon2Key,
+  };
+}

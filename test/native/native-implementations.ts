@@ -1,4 +1,5 @@
-// Replaces test/support/test-dependencies.ts under jest.native.config.js.
+// Replaces test/support/node-implementations.ts under jest.native.config.js.
+export { deriveArgon2Key } from '@engine/keys/native-argon2';
 export {
   createNativeFileAccess as createTestFileAccess,
   createNativeNetwork as createTestNetwork,
