@@ -1,4 +1,20 @@
-import type { ReactNode } from 'react';
-export function ConnectionsProvider({ children }: { children: ReactNode }) {
-  return children;
-}
+export { deleteBookmark, saveBookmark } from './bookmark-storage';
+export { ConnectionErrorView, getErrorGlyph } from './connection-error-view';
+export { showConnectionLog, useConnectionLog } from './connection-log';
+export type { Connections } from './connections';
+export { ConnectionsProvider, useConnections } from './connections-provider';
+export { describeError, getSuggestedProtocol, type ErrorDescription } from './describe-error';
+export { ENCODING_LABELS } from './encodings';
+export { getIdentityName, IdentityCard } from './identity-card';
+export { KeyRow } from './key-row';
+export { formatAddress, PROTOCOLS } from './protocols';
+export {
+  getUniqueSiteName,
+  groupNameSchema,
+  validateSite,
+  type SiteErrors,
+  type SiteFields,
+} from './site-rules';
+export { getEncryptionGlyph, SiteSubtitle } from './site-subtitle';
+export { getIdentityId } from './trust-store';
+export { useErrorToast } from './use-error-toast';

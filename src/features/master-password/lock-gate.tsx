@@ -53,7 +53,11 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View aria-hidden={isHidden} collapsable={false} style={[styles.fill, isHidden && styles.hidden]}>
+      <View
+        aria-hidden={isHidden}
+        collapsable={false}
+        style={[styles.fill, isHidden && styles.hidden]}
+      >
         {children}
       </View>
       {isLocked && (

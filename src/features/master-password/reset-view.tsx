@@ -38,7 +38,10 @@ export function ResetView({ onCancel }: { onCancel: () => void }) {
             title="Deleted"
             subtitle="Saved passwords and private keys, cached listings, copies of server files and their earlier versions."
           />
-          <Row title="Kept" subtitle="Your sites, Local Files, and edits that aren't uploaded yet." />
+          <Row
+            title="Kept"
+            subtitle="Your sites, Local Files, and edits that aren't uploaded yet."
+          />
         </Card>
         {status === 'failed' && <ErrorText>{"The reset didn't finish. Try again."}</ErrorText>}
       </View>

@@ -26,11 +26,15 @@ export function useLockout(isRefused: boolean): Lockout {
 
   useEffect(() => {
     if (!isLockedOut) return;
-    const timer = setInterval(() => setRenderedSeconds(getSecondsLeft(lockUntil)), TICK_INTERVAL_MS);
+    const timer = setInterval(
+      () => setRenderedSeconds(getSecondsLeft(lockUntil)),
+      TICK_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [isLockedOut, lockUntil]);
 
-  if (isLockedOut) return { isLockedOut, message: `Too many tries. Try again in ${secondsLeft} s.` };
+  if (isLockedOut)
+    return { isLockedOut, message: `Too many tries. Try again in ${secondsLeft} s.` };
   const attemptsLeft = MAX_ATTEMPT_COUNT - failedAttempts;
   if (!isRefused || attemptsLeft <= 0) return { isLockedOut, message: undefined };
   const message = `Wrong password. ${formatCount(attemptsLeft, 'try', 'tries')} left.`;
