@@ -16,6 +16,8 @@ export interface FtpServerConfig {
   password: string;
   /** Defaults to a new self-signed certificate. */
   certificate?: Certificate;
+  /** Returns the reply to send in place of running `line`, to simulate a server's refusal. */
+  refuseCommand?: (line: string) => { code: number; text: string } | undefined;
 }
 
 export interface RunningFtpServer {
@@ -27,6 +29,11 @@ interface ParsedCommand {
   directive: string;
   arg: string | null;
   flags: string[];
+}
+
+/** The configuration with its default applied. `certificate` is null for plain FTP. */
+interface CommandSettings extends Pick<FtpServerConfig, 'refuseCommand'> {
+  certificate: Certificate | null;
 }
 
 /** Members that the type declarations of ftp-srv omit. */
@@ -80,17 +87,19 @@ async function enterPassiveMode(
 async function runCommand(
   connection: Connection,
   line: string,
-  certificate: Certificate | null,
+  settings: CommandSettings,
 ): Promise<void> {
   if (connection.commandSocket.destroyed) return;
+  const refusal = settings.refuseCommand?.(line);
   const { directive } = parseCommand(line);
   const isPassiveCommand = connection.authenticated && ['EPSV', 'PASV'].includes(directive);
-  if (isPassiveCommand) await enterPassiveMode(connection, directive, certificate);
+  if (refusal) await connection.reply(refusal.code, refusal.text);
+  else if (isPassiveCommand) await enterPassiveMode(connection, directive, settings.certificate);
   else await connection.commands.handle(line);
 }
 
 /** ftp-srv runs commands from separate packets concurrently, which reorders their replies. */
-function runCommandsInOrder(connection: Connection, certificate: Certificate | null): void {
+function runCommandsInOrder(connection: Connection, settings: CommandSettings): void {
   const decoder = new StringDecoder('utf8');
   let partialLine = '';
   let lastCommand = Promise.resolve();
@@ -101,7 +110,7 @@ function runCommandsInOrder(connection: Connection, certificate: Certificate | n
     partialLine = lines.pop() ?? '';
     for (const line of lines) {
       lastCommand = lastCommand
-        .then(() => runCommand(connection, line, certificate))
+        .then(() => runCommand(connection, line, settings))
         .catch(() => void connection.commandSocket.destroy());
     }
   });
@@ -128,7 +137,7 @@ export async function startFtpServer(config: FtpServerConfig): Promise<RunningFt
     log: silentLogger,
   });
   ftpServer.addListener('connect', ({ connection }: { connection: Connection }) =>
-    runCommandsInOrder(connection, certificate),
+    runCommandsInOrder(connection, { certificate, refuseCommand: config.refuseCommand }),
   );
   ftpServer.on('login', ({ connection, username, password }, resolve, reject) => {
     if (username !== config.username || password !== config.password) {

@@ -1,0 +1,36 @@
+// One suite for every protocol and server. It uses only RemoteSession and the server's disk.
+import { describeConnections } from './connection-cases';
+import { describeEntryChanges, describeModeChanges } from './entry-change-cases';
+import { describeListings } from './listing-cases';
+import { describeLegacyNames, describeNames } from './name-cases';
+import { type ConformanceServer, SiteFixture } from './site-fixture';
+import { describeTransfers } from './transfer-cases';
+import { describeTrees } from './tree-cases';
+
+/** What a server is configured or able to do. */
+export interface ServerFeatures {
+  hasPassword: boolean;
+  canChangeMode: boolean;
+  /** The server passes names through as bytes, whether or not they are UTF-8. */
+  canUseLegacyNames: boolean;
+}
+
+export interface ConformanceTarget extends Partial<ServerFeatures> {
+  name: string;
+  startServer: () => Promise<ConformanceServer>;
+}
+
+export function describeConformance(target: ConformanceTarget) {
+  const features = { hasPassword: true, canChangeMode: true, canUseLegacyNames: true, ...target };
+  describe(target.name, () => {
+    const site = new SiteFixture(target.startServer);
+    describeConnections(site, features);
+    describeListings(site);
+    describeTransfers(site);
+    describeNames(site, features);
+    describeEntryChanges(site);
+    describeTrees(site);
+    if (features.canChangeMode) describeModeChanges(site);
+    if (features.canUseLegacyNames) describeLegacyNames(site);
+  });
+}
