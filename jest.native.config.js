@@ -4,7 +4,10 @@ const { createTransform, moduleNameMapper, transformIgnorePatterns } = require('
 module.exports = {
   testEnvironment: '<rootDir>/test/native/environment.js',
   setupFiles: ['<rootDir>/test/native/setup.js'],
-  testMatch: ['<rootDir>/test/{native,engine/archive,engine/contract}/**/*.test.ts'],
+  testMatch: [
+    '<rootDir>/test/native/**/*.test.ts',
+    '<rootDir>/test/engine/{archive,contract,keys,share}/**/*.test.ts',
+  ],
   testTimeout: 60_000,
   moduleNameMapper: {
     '/node-implementations$': '<rootDir>/test/native/native-implementations.ts',

@@ -30,6 +30,7 @@ export class NodeSocket implements Socket {
   private inflatingReader?: StreamReader;
   private deflater?: Deflater;
   private lastWrite: Promise<unknown> = Promise.resolve();
+  private outputError?: Error;
   private tlsSession?: Buffer;
   private tlsInfo?: TlsInfo;
 
@@ -62,28 +63,9 @@ export class NodeSocket implements Socket {
     await this.enqueueWrite(() => this.writePayload(bytes, timeoutMs));
   }
 
-  startTls({ serverName, timeoutMs }: TlsOptions, sessionSource?: Socket): Promise<TlsInfo> {
+  startTls(options: TlsOptions, sessionSource?: Socket): Promise<TlsInfo> {
     const source = sessionSource as NodeSocket | undefined;
-    return this.enqueueWrite(async () => {
-      if (this.reader.hasBufferedBytes) {
-        throw createSystemError('ENOTTLS', 'the peer sent plain text before the handshake');
-      }
-      if (!this.tcpSocket.readable) {
-        throw createSystemError('ECONNRESET', 'the peer closed before the handshake');
-      }
-      const tlsSocket = tls.connect({
-        socket: this.tcpSocket,
-        servername: net.isIP(serverName) ? undefined : serverName,
-        session: source?.tlsSession,
-        rejectUnauthorized: false,
-      });
-      tlsSocket.on('session', (session: Buffer) => (this.tlsSession = session));
-      this.stream = tlsSocket;
-      this.reader.attachStream(tlsSocket);
-      await waitForResult(once(tlsSocket, 'secureConnect'), timeoutMs, this.closeSignal);
-      this.tlsInfo = getTlsInfo(tlsSocket, serverName, source?.tlsInfo);
-      return this.tlsInfo;
-    });
+    return this.enqueueWrite(() => this.recordFailure(this.runHandshake(options, source)));
   }
 
   enableCompression(): void {
@@ -155,10 +137,40 @@ export class NodeSocket implements Socket {
   private enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     const result = this.lastWrite.then(() => {
       if (this.closeSignal.aborted) throw createClosedError();
+      if (this.outputError) throw this.outputError;
       return write();
     });
     this.lastWrite = result.catch(() => {});
     return result;
+  }
+
+  /** Nothing may be written after a failed handshake or a write that was partly sent. */
+  private recordFailure<Result>(result: Promise<Result>): Promise<Result> {
+    return result.catch((error: Error) => {
+      this.outputError = error;
+      throw error;
+    });
+  }
+
+  private async runHandshake({ serverName, timeoutMs }: TlsOptions, source?: NodeSocket) {
+    if (this.reader.hasBufferedBytes) {
+      throw createSystemError('ENOTTLS', 'the peer sent plain text before the handshake');
+    }
+    if (!this.tcpSocket.readable) {
+      throw createSystemError('ECONNRESET', 'the peer closed before the handshake');
+    }
+    const tlsSocket = tls.connect({
+      socket: this.tcpSocket,
+      servername: net.isIP(serverName) ? undefined : serverName,
+      session: source?.tlsSession,
+      rejectUnauthorized: false,
+    });
+    tlsSocket.on('session', (session: Buffer) => (this.tlsSession = session));
+    this.stream = tlsSocket;
+    this.reader.attachStream(tlsSocket);
+    await waitForResult(once(tlsSocket, 'secureConnect'), timeoutMs, this.closeSignal);
+    this.tlsInfo = getTlsInfo(tlsSocket, serverName, source?.tlsInfo);
+    return this.tlsInfo;
   }
 
   private async writePayload(bytes: Uint8Array, timeoutMs: number): Promise<void> {
@@ -173,7 +185,7 @@ export class NodeSocket implements Socket {
       const write = new Promise<void>((resolve, reject) => {
         this.stream.write(chunk, (error) => (error ? reject(error) : resolve()));
       });
-      await waitForResult(write, timeoutMs, this.closeSignal);
+      await this.recordFailure(waitForResult(write, timeoutMs, this.closeSignal));
     }
   }
 }
