@@ -1,7 +1,2 @@
-import type { ReactNode } from 'react';
-export function WifiShareProvider({ children }: { children: ReactNode }) {
-  return children;
-}
-export function WifiShareScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { WifiShareProvider } from './wifi-share-provider';
+export { WifiShareScreen } from './wifi-share-screen';

@@ -1,9 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import { createTestFileAccess } from '../../support/test-dependencies';
+import { createTestDependencies } from '../../support/test-dependencies';
 
 /** Gives each test an empty directory, and engine dependencies that keep their state inside it. */
 export function setUpWorkspace() {
@@ -16,11 +15,7 @@ export function setUpWorkspace() {
   const getPath = (path) => join(directory, path);
   return {
     getPath,
-    getDependencies: () => ({
-      fileAccess: createTestFileAccess(),
-      stateDirectory: getPath('state'),
-      getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
-    }),
+    getDependencies: () => createTestDependencies(getPath('state')),
     listStagedPaths: () => Object.keys(readTree(getPath('state/staging'))),
   };
 }
