@@ -45,7 +45,10 @@ export function AccessSection() {
       </Card>
       {isOpen && (
         <Card>
-          <Banner icon={ShieldAlert} message={`Anyone on this Wi-Fi can ${abilities} your files.`} />
+          <Banner
+            icon={ShieldAlert}
+            message={`Anyone on this Wi-Fi can ${abilities} your files.`}
+          />
         </Card>
       )}
     </Section>

@@ -12,7 +12,7 @@ function AddressRow({ caption, label, url }: { caption: string; label: string; u
       label={label}
       accessibilityHint={url}
       feedback="highlight"
-      onPress={() => void copyText(url, 'Address copied')}
+      onPress={() => void copyText(url, 'Address')}
       style={styles.row}
     >
       <View style={styles.texts}>

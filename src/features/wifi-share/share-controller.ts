@@ -20,11 +20,7 @@ import {
 } from './share-password';
 
 export type StopReason =
-  | 'background'
-  | 'network_change'
-  | 'no_address'
-  | 'ports_busy'
-  | 'start_failed';
+  'background' | 'network_change' | 'no_address' | 'ports_busy' | 'start_failed';
 
 export type ShareStatus =
   | { phase: 'stopped'; reason?: StopReason }
@@ -205,7 +201,8 @@ export class ShareController {
   }
 
   private async checkNetwork(): Promise<void> {
-    if (!this.dependencies.connectivity.getState().isWifi) return this.stopSharing('network_change');
+    if (!this.dependencies.connectivity.getState().isWifi)
+      return this.stopSharing('network_change');
     const hasAddressChanged = await this.enqueueTask(async () => {
       return this.server !== undefined && (await this.getWifiAddress()) !== this.address;
     }).catch(() => true);

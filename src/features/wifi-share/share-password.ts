@@ -3,9 +3,7 @@ import type { ShareAccess } from '@engine';
 import type { Cryptography } from '@/platform/security';
 
 export type SharePassword =
-  | { kind: 'generated'; text: string }
-  | { kind: 'custom'; hash: string }
-  | { kind: 'none' };
+  { kind: 'generated'; text: string } | { kind: 'custom'; hash: string } | { kind: 'none' };
 
 export type PasswordCryptography = Pick<
   Cryptography,

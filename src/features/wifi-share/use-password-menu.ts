@@ -28,6 +28,7 @@ export function usePasswordMenu(): () => void {
   async function confirmRemoval() {
     const isConfirmed = await dialogs.confirmAction({
       icon: LockOpen,
+      iconColor: 'warning',
       title: 'Share without a password?',
       message: 'Anyone on this Wi-Fi will be able to open your Local Files while sharing is on.',
       confirmLabel: 'Turn off password',
@@ -44,7 +45,7 @@ export function usePasswordMenu(): () => void {
         password?.kind === 'generated' && {
           label: 'Copy password',
           icon: Copy,
-          onPress: () => void copyText(password.text, 'Password copied'),
+          onPress: () => void copyText(password.text, 'Password'),
         },
         {
           label: 'Generate a new password',

@@ -90,14 +90,19 @@ test('creates, renames and deletes', async () => {
   expect(readSharedTree()).toEqual({ 'a/b': '0123456789' });
 });
 
-test.each(['STOR a', 'APPE a', 'DELE index.html', 'MKD a', 'RMD css', 'RNFR css', 'SITE CHMOD 7 a'])(
-  'refuses %s after a switch to read-only',
-  async (command) => {
-    await server.updateOptions({ readOnly: true });
-    expect((await client.runTransfer(command, 'x')).reply).toBe('550 This share is read-only.');
-    expect(readSharedTree()).toEqual(SHARED_TREE);
-  },
-);
+test.each([
+  'STOR a',
+  'APPE a',
+  'DELE index.html',
+  'MKD a',
+  'RMD css',
+  'RNFR css',
+  'SITE CHMOD 7 a',
+])('refuses %s after a switch to read-only', async (command) => {
+  await server.updateOptions({ readOnly: true });
+  expect((await client.runTransfer(command, 'x')).reply).toBe('550 This share is read-only.');
+  expect(readSharedTree()).toEqual(SHARED_TREE);
+});
 
 describe('an unfinished upload', () => {
   let dataSocket;
