@@ -19,8 +19,8 @@ export const fileAccess = createTestFileAccess();
 
 const cleanups: (() => unknown)[] = [];
 
-afterEach(() => {
-  for (const cleanup of cleanups.splice(0).reverse()) cleanup();
+afterEach(async () => {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 });
 
 export function closeAfterTest<Resource extends { close(): unknown }>(resource: Resource) {

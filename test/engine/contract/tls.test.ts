@@ -31,7 +31,8 @@ describe('handshake', () => {
 
     const { certificateChain, ...info } = await startTls(socket);
 
-    expect(certificateChain.map((der) => Buffer.from(der))).toEqual([expected.raw]);
+    const hexChain = certificateChain.map((der) => Buffer.from(der).toString('hex'));
+    expect(hexChain).toEqual([expected.raw.toString('hex')]);
     expect(info).toEqual({
       fingerprint: expected.fingerprint256,
       subject: 'CN=localhost',
