@@ -1,5 +1,5 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ActionMenu, type ActionMenuOptions } from './action-menu';
 import { createDialogStack, type DialogStack, type ShowSheet } from './dialog-stack';
@@ -25,7 +25,8 @@ export interface Dialogs {
 
 function createDialogs(stack: DialogStack): Dialogs {
   const showSheet: ShowSheet = (options, renderContent) => {
-    Keyboard.dismiss();
+    // Unlike React Native's Keyboard, this also dismisses the keyboard of a web view.
+    void KeyboardController.dismiss();
     return stack.showSheet(options, renderContent);
   };
 

@@ -8,6 +8,8 @@ import { SheetHeading, type SheetHeadingProps } from './sheet-heading';
 export interface TextPromptOptions extends SheetHeadingProps {
   input: InputProps;
   initialText?: string;
+  /** Number of leading characters that are selected at first, such as a file name's stem. */
+  initialSelectionLength?: number;
   confirmLabel: string;
   /** Returns a message for invalid text, which keeps the sheet open. It must not reject. */
   validateText?: (text: string) => string | undefined | Promise<string | undefined>;
@@ -22,6 +24,9 @@ export function TextPrompt(props: TextPromptProps) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
+  const [selection, setSelection] = useState(() =>
+    props.initialSelectionLength ? { start: 0, end: props.initialSelectionLength } : undefined,
+  );
 
   async function submitText() {
     if (isBusy) return;
@@ -34,6 +39,7 @@ export function TextPrompt(props: TextPromptProps) {
 
   function changeText(newText: string) {
     setText(newText);
+    setSelection(undefined);
     setError(undefined);
   }
 
@@ -46,6 +52,8 @@ export function TextPrompt(props: TextPromptProps) {
         submitBehavior="submit"
         {...input}
         value={text}
+        selection={selection}
+        onPressIn={() => setSelection(undefined)}
         error={error}
         onChangeText={changeText}
         onSubmitEditing={() => void submitText()}

@@ -1,0 +1,13 @@
+export { Breadcrumb } from './breadcrumb';
+export { promptCollisions } from './collision-prompt';
+export { confirmDeletion, describeEntries } from './confirm-deletion';
+export { pickDirectory } from './directory-picker';
+export { describeEntry, type EntryStatus } from './entry-row';
+export { FileList } from './file-list';
+export type { ListEntry } from './list-entry';
+export { ListHeader } from './list-header';
+export { PathBar } from './path-bar';
+export { promptName } from './prompt-name';
+export { runWithProgress } from './run-with-progress';
+export { SelectionBar } from './selection-bar';
+export { useFileList, type FileListState } from './use-file-list';
