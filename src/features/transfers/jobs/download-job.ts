@@ -28,7 +28,11 @@ async function getExistingEntry({ session, signal }: SiteJob, path: string): Pro
 async function downloadFile(job: SiteJob): Promise<void> {
   const { remotePath } = job.transfer;
   const entry = await getExistingEntry(job, remotePath);
-  await job.session.downloadFile(remotePath, job.workDirectory.stagingPath, getTransferOptions(job));
+  await job.session.downloadFile(
+    remotePath,
+    job.workDirectory.stagingPath,
+    getTransferOptions(job),
+  );
   await saveFile(job, entry.modifiedAt);
 }
 
@@ -49,7 +53,12 @@ async function downloadFailedEntries(job: SiteJob): Promise<EntryFailure[]> {
   const { transfer, session, signal } = job;
   const failures: EntryFailure[] = [];
   for (const [index, { path }] of transfer.failures.entries()) {
-    job.onProgress({ bytesDone: 0, bytesTotal: null, filesDone: index, filesTotal: transfer.failureCount });
+    job.onProgress({
+      bytesDone: 0,
+      bytesTotal: null,
+      filesDone: index,
+      filesTotal: transfer.failureCount,
+    });
     const relativePath = path.slice(transfer.remotePath.length);
     const stagingPath = job.workDirectory.stagingPath + relativePath;
     const entryFailures = await collectFailures(path, async () => {
@@ -66,7 +75,11 @@ async function downloadFailedEntries(job: SiteJob): Promise<EntryFailure[]> {
 async function downloadAllEntries(job: SiteJob): Promise<EntryFailure[]> {
   const { session, transfer, workDirectory } = job;
   try {
-    await session.downloadDirectory(transfer.remotePath, workDirectory.stagingPath, getTransferOptions(job));
+    await session.downloadDirectory(
+      transfer.remotePath,
+      workDirectory.stagingPath,
+      getTransferOptions(job),
+    );
     return [];
   } catch (error) {
     if (!hasErrorCode(error, 'partial_failure')) throw error;

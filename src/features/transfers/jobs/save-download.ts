@@ -71,7 +71,9 @@ async function hashSourceFiles({ fileSystem, workDirectory }: SiteJob) {
 async function mergeDirectory(job: SiteJob, rootPath: string, directory = ''): Promise<string[]> {
   const { fileSystem, library, transfer, workDirectory } = job;
   const unmergedPaths: string[] = [];
-  for (const child of await fileSystem.listDirectory(joinPath(workDirectory.stagingPath, directory))) {
+  for (const child of await fileSystem.listDirectory(
+    joinPath(workDirectory.stagingPath, directory),
+  )) {
     const relativePath = joinPath(directory, child.name);
     const stagingPath = joinPath(workDirectory.stagingPath, relativePath);
     const path = joinPath(rootPath, relativePath);
@@ -100,7 +102,9 @@ export async function saveDirectory(job: SiteJob): Promise<void> {
 
   const target = await fileSystem.getFileStatus(library.getAbsolutePath(transfer.localPath));
   const canMerge = target?.kind === 'dir' && (transfer.canReplace || transfer.hasCreatedTarget);
-  const localPath = canMerge ? transfer.localPath : await library.addEntry(stagingPath, transfer.localPath);
+  const localPath = canMerge
+    ? transfer.localPath
+    : await library.addEntry(stagingPath, transfer.localPath);
   const unmergedPaths = canMerge ? await mergeDirectory(job, localPath) : [];
   await fileSystem.removePath(stagingPath);
 

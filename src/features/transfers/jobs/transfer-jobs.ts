@@ -58,7 +58,9 @@ export function createTransferJobs(dependencies: JobDependencies): TransferJobs 
     },
     async discardAllData(transfer) {
       await Promise.allSettled([discardEngineData(transfer)]);
-      await Promise.allSettled([fileSystem.removePath(getWorkDirectory(fileSystem, transfer.id).path)]);
+      await Promise.allSettled([
+        fileSystem.removePath(getWorkDirectory(fileSystem, transfer.id).path),
+      ]);
     },
   };
 }

@@ -39,7 +39,8 @@ function getTotalByteCount({ headers }: UrlResponse, offset: number): number | n
 
 /** Returns the reason why the body of `response` must not be kept, if there is one. */
 function findResponseError({ status, headers }: UrlResponse, offset: number) {
-  const isRequestedRange = status === 206 && headers['content-range']?.startsWith(`bytes ${offset}-`);
+  const isRequestedRange =
+    status === 206 && headers['content-range']?.startsWith(`bytes ${offset}-`);
   if (offset > 0 ? isRequestedRange : status >= 200 && status < 300) return undefined;
   const code = offset > 0 ? 'verification_failed' : (HTTP_ERROR_CODES[status] ?? 'server_refused');
   return new EngineError(code, `Unexpected status ${status} for offset ${offset}`, {
@@ -62,7 +63,10 @@ function watchStagedFile(job: Job, getBytesTotal: () => number | null, onStall: 
     lastByteCount = bytesDone;
   }
 
-  const timer = setInterval(() => void getStagedByteCount(job).then(reportByteCount, onStall), POLL_INTERVAL_MS);
+  const timer = setInterval(
+    () => void getStagedByteCount(job).then(reportByteCount, onStall),
+    POLL_INTERVAL_MS,
+  );
   return () => clearInterval(timer);
 }
 
@@ -104,7 +108,10 @@ async function fetchBody(job: Job, resumePoint?: ResumePoint): Promise<UrlRespon
     () => bytesTotal,
     () => abortRequest(new EngineError('timeout', `No data for ${INACTIVITY_TIMEOUT_MS} ms`)),
   );
-  const rangeHeaders = resumePoint && { Range: `bytes=${offset}-`, 'If-Range': resumePoint.validator };
+  const rangeHeaders = resumePoint && {
+    Range: `bytes=${offset}-`,
+    'If-Range': resumePoint.validator,
+  };
   try {
     const response = await job.urlDownloader.appendToFile({
       url: job.transfer.remotePath,
@@ -131,7 +138,10 @@ async function verifyBody(job: Job, response: UrlResponse, offset: number): Prom
   const bytesTotal = getTotalByteCount(response, offset);
   if (bytesDone !== bytesTotal) await assertDiskHasSpace(job);
   if (bytesTotal !== null && bytesDone !== bytesTotal) {
-    throw new EngineError('verification_failed', `Expected ${bytesTotal} bytes, saved ${bytesDone}`);
+    throw new EngineError(
+      'verification_failed',
+      `Expected ${bytesTotal} bytes, saved ${bytesDone}`,
+    );
   }
   job.onProgress({ bytesDone, bytesTotal: bytesDone });
 }
@@ -150,5 +160,7 @@ async function resumeOrFetchBody(job: Job): Promise<UrlResponse> {
 export async function runUrlDownload(job: Job): Promise<void> {
   const { url, headers } = await resumeOrFetchBody(job);
   const path = joinPath(getParentPath(job.transfer.localPath), getDownloadName(url, headers));
-  job.updateTransfer({ localPath: await job.library.addEntry(job.workDirectory.stagingPath, path) });
+  job.updateTransfer({
+    localPath: await job.library.addEntry(job.workDirectory.stagingPath, path),
+  });
 }

@@ -31,7 +31,9 @@ export function getWorkDirectory(fileSystem: FileSystem, transferId: string): Wo
     const content = JSON.stringify({ version: FORMAT_VERSION, resumeState: latestState });
     // After a failed write the transfer resumes from an earlier state, or from zero.
     return Promise.allSettled([
-      latestState === undefined ? fileSystem.removePath(statePath) : fileSystem.writeFile(statePath, content),
+      latestState === undefined
+        ? fileSystem.removePath(statePath)
+        : fileSystem.writeFile(statePath, content),
     ]);
   }
 

@@ -60,7 +60,10 @@ export interface TransferQueue {
 export function createTransferQueue(dependencies: QueueDependencies): TransferQueue {
   const { store, jobs } = dependencies;
   const tracker = createProgressTracker();
-  const status = createStore<QueueStatus>(() => ({ pauseReason: 'background', batchIds: new Set() }));
+  const status = createStore<QueueStatus>(() => ({
+    pauseReason: 'background',
+    batchIds: new Set(),
+  }));
   const runningJobs = new Map<string, { transfer: Transfer; controller: AbortController }>();
   /** Transfers whose partial data is being deleted. A retry waits for that. */
   const discardingIds = new Set<string>();
@@ -124,7 +127,8 @@ export function createTransferQueue(dependencies: QueueDependencies): TransferQu
 
     runningJobs.delete(id);
     const progress = tracker.takeProgress(id);
-    if (progress) updateTransfer(id, { bytesDone: progress.bytesDone, bytesTotal: progress.bytesTotal });
+    if (progress)
+      updateTransfer(id, { bytesDone: progress.bytesDone, bytesTotal: progress.bytesTotal });
     const state = getTransfer(id)?.state;
     if (state === undefined || state === 'done') void jobs.discardAllData(transfer);
     if (state === 'cancelled') void discardPartialData(transfer);
@@ -175,7 +179,11 @@ export function createTransferQueue(dependencies: QueueDependencies): TransferQu
     }
   }
 
-  addToBatch(getTransfers().filter(isActive).map(({ id }) => id));
+  addToBatch(
+    getTransfers()
+      .filter(isActive)
+      .map(({ id }) => id),
+  );
 
   return {
     status,

@@ -1,0 +1,5 @@
+import { LocalFilesScreen } from '@/features/local-files';
+
+export default function LocalFilesRootRoute() {
+  return <LocalFilesScreen path="" />;
+}

@@ -1,0 +1,1 @@
+export { WifiShareScreen as default } from '@/features/wifi-share';
