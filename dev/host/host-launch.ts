@@ -1,0 +1,35 @@
+import type { ProtocolEngine } from '@engine';
+
+import type { DemoSite } from '../demo/demo-sites';
+import { createHost, type Host } from './create-host';
+
+export interface HostLaunch {
+  host: Host;
+  /** Closes the sessions and servers that the app left open, as the end of its process would. */
+  endLaunch(): Promise<void>;
+}
+
+export async function startLaunch(dataDirectory: string, sites: DemoSite[]): Promise<HostLaunch> {
+  const host = await createHost(dataDirectory, sites);
+  const resources: { close(): Promise<void> }[] = [];
+  let hasEnded = false;
+
+  async function trackResource<Resource extends { close(): Promise<void> }>(resource: Resource) {
+    resources.push(resource);
+    if (hasEnded) await resource.close();
+    return resource;
+  }
+
+  const engine: ProtocolEngine = {
+    ...host.engine,
+    openSession: (...parameters) => host.engine.openSession(...parameters).then(trackResource),
+    startShareServer: (options) => host.engine.startShareServer(options).then(trackResource),
+  };
+  return {
+    host: { ...host, engine },
+    async endLaunch() {
+      hasEnded = true;
+      await Promise.allSettled(resources.map((resource) => resource.close()));
+    },
+  };
+}
