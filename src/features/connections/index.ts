@@ -18,3 +18,4 @@ export {
 export { getEncryptionGlyph, SiteSubtitle } from './site-subtitle';
 export { getIdentityId } from './trust-store';
 export { useErrorToast } from './use-error-toast';
+export { useForgetIdentity } from './use-forget-identity';

@@ -15,14 +15,14 @@ import { useKeyImport } from './use-key-import';
 const GENERATED_KEY_COMMENT = 'mobile';
 
 interface KeyRowProps {
-  keyPair: NamedKeyPair | undefined;
+  keyName: string | undefined;
   onChange: (keyPair: NamedKeyPair) => void;
   canGenerate?: boolean;
   error?: string;
 }
 
 /** A Card row that imports or generates an SSH private key. */
-export function KeyRow({ keyPair, onChange, canGenerate = false, error }: KeyRowProps) {
+export function KeyRow({ keyName, onChange, canGenerate = false, error }: KeyRowProps) {
   const { engine } = usePlatform();
   const { colors } = useTheme();
   const dialogs = useDialogs();
@@ -34,8 +34,8 @@ export function KeyRow({ keyPair, onChange, canGenerate = false, error }: KeyRow
     setIsBusy(true);
     setImportError(undefined);
     try {
-      const newKeyPair = await getKey();
-      if (newKeyPair) onChange(newKeyPair);
+      const keyPair = await getKey();
+      if (keyPair) onChange(keyPair);
     } catch (cause) {
       const { title, message } = describeError(cause);
       setImportError(`${title}. ${message}`);
@@ -49,7 +49,7 @@ export function KeyRow({ keyPair, onChange, canGenerate = false, error }: KeyRow
 
   function showMenu() {
     dialogs.showActionMenu({
-      title: keyPair ? 'Replace the private key' : 'Add a private key',
+      title: keyName ? 'Replace the private key' : 'Add a private key',
       actions: [
         {
           label: 'Choose a file',
@@ -77,7 +77,7 @@ export function KeyRow({ keyPair, onChange, canGenerate = false, error }: KeyRow
     <View>
       <Touchable
         label="Key"
-        accessibilityHint={keyPair?.name ?? 'None chosen'}
+        accessibilityHint={keyName ?? 'None chosen'}
         feedback="highlight"
         disabled={isBusy}
         onPress={showMenu}
@@ -86,8 +86,8 @@ export function KeyRow({ keyPair, onChange, canGenerate = false, error }: KeyRow
         <Text color="textSecondary" style={styles.label}>
           Key
         </Text>
-        <Text color={keyPair ? 'text' : 'accent'} numberOfLines={1} style={styles.value}>
-          {keyPair?.name ?? 'Add a key'}
+        <Text color={keyName ? 'text' : 'accent'} numberOfLines={1} style={styles.value}>
+          {keyName ?? 'Add a key'}
         </Text>
         {isBusy ? (
           <ActivityIndicator color={colors.textSecondary} />

@@ -35,7 +35,7 @@ export function LoginSheet({ site, canSave, onClose }: LoginSheetProps) {
       />
       <Card>
         {needsKey ? (
-          <KeyRow keyPair={key} onChange={setKey} />
+          <KeyRow keyName={key?.name} onChange={setKey} />
         ) : (
           <FieldRow
             label="Password"

@@ -133,7 +133,9 @@ export async function openVault(dependencies: VaultDependencies): Promise<Vault>
       const key = copyDataKey();
       const row = store.getRow(credentialsTable, credentialRef);
       if (!row) return undefined;
-      const plaintext = await cryptography.decryptBytes(key, row.ciphertext);
+      // A damaged credential counts as missing, so that the site asks for its login.
+      const plaintext = await cryptography.decryptBytes(key, row.ciphertext).catch(() => null);
+      if (!plaintext) return undefined;
       return JSON.parse(new TextDecoder().decode(plaintext)) as Credential;
     },
     async encryptCredential(credential) {

@@ -1,10 +1,3 @@
-import type { ReactNode } from 'react';
-export function SitesScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
-export function SiteEditorScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
-export function SidebarSites(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { SiteEditorScreen } from './editor/site-editor-screen';
+export { SidebarSites } from './list/sidebar-sites';
+export { SitesScreen } from './list/sites-screen';
