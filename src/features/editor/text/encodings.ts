@@ -1,0 +1,92 @@
+import { utf16fromString, utf16toString } from '@exodus/bytes/utf16.js';
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+
+/** Both functions throw on input that they cannot convert exactly. A BOM is the character U+FEFF. */
+export interface Codec {
+  decode: (bytes: Uint8Array) => string;
+  encode: (content: string) => Uint8Array;
+}
+
+/** `name` is the WHATWG encoding name. */
+export const ENCODINGS = [
+  { name: 'utf-8', label: 'UTF-8', script: 'Unicode' },
+  { name: 'windows-1252', label: 'Windows-1252', script: 'Western European, Latin-1' },
+  { name: 'iso-8859-15', label: 'ISO-8859-15', script: 'Western European' },
+  { name: 'macintosh', label: 'Mac Roman', script: 'Western European' },
+  { name: 'windows-1250', label: 'Windows-1250', script: 'Central European' },
+  { name: 'iso-8859-2', label: 'ISO-8859-2', script: 'Central European' },
+  { name: 'windows-1251', label: 'Windows-1251', script: 'Cyrillic' },
+  { name: 'koi8-r', label: 'KOI8-R', script: 'Cyrillic' },
+  { name: 'windows-1253', label: 'Windows-1253', script: 'Greek' },
+  { name: 'windows-1254', label: 'Windows-1254', script: 'Turkish' },
+  { name: 'windows-1255', label: 'Windows-1255', script: 'Hebrew' },
+  { name: 'windows-1256', label: 'Windows-1256', script: 'Arabic' },
+  { name: 'windows-1257', label: 'Windows-1257', script: 'Baltic' },
+  { name: 'windows-1258', label: 'Windows-1258', script: 'Vietnamese' },
+  { name: 'windows-874', label: 'Windows-874', script: 'Thai' },
+  { name: 'shift_jis', label: 'Shift JIS', script: 'Japanese' },
+  { name: 'euc-jp', label: 'EUC-JP', script: 'Japanese' },
+  { name: 'gbk', label: 'GBK', script: 'Simplified Chinese' },
+  { name: 'gb18030', label: 'GB18030', script: 'Simplified Chinese' },
+  { name: 'big5', label: 'Big5', script: 'Traditional Chinese' },
+  { name: 'euc-kr', label: 'EUC-KR', script: 'Korean' },
+  { name: 'utf-16le', label: 'UTF-16 LE', script: 'Unicode' },
+  { name: 'utf-16be', label: 'UTF-16 BE', script: 'Unicode' },
+];
+
+const MULTI_BYTE_ENCODINGS = ['big5', 'euc-jp', 'euc-kr', 'gb18030', 'gbk', 'shift_jis'];
+
+export function getEncodingLabel(name: string): string {
+  return ENCODINGS.find((encoding) => encoding.name === name)?.label ?? name.toUpperCase();
+}
+
+export function getBomEncoding(bytes: Uint8Array): string | undefined {
+  if (bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf) return 'utf-8';
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return 'utf-16le';
+  if (bytes[0] === 0xfe && bytes[1] === 0xff) return 'utf-16be';
+  return undefined;
+}
+
+function createUtf16Codec(format: 'uint8-le' | 'uint8-be'): Codec {
+  return {
+    decode: (bytes) => utf16toString(bytes, format),
+    encode: (content) => utf16fromString(content, format) as Uint8Array,
+  };
+}
+
+/** These encodings give some characters two byte sequences, and others none when encoding. */
+async function loadMultiByteCodec(encoding: string): Promise<Codec> {
+  const codecs = await import('@exodus/bytes/multi-byte.js');
+  const encodeStrictly = codecs.createMultibyteEncoder(encoding);
+  const decodeStrictly = (bytes: Uint8Array) => codecs.createMultibyteDecoder(encoding)(bytes);
+  return {
+    decode(bytes) {
+      const content = decodeStrictly(bytes);
+      const encoded = encodeStrictly(content);
+      if (encoded.length !== bytes.length || encoded.some((byte, index) => byte !== bytes[index])) {
+        throw new TypeError(`bytes do not round-trip through ${encoding}`);
+      }
+      return content;
+    },
+    encode(content) {
+      // The Japanese encoders substitute some characters, such as a backslash for the yen sign.
+      const bytes = encodeStrictly(content);
+      if (decodeStrictly(bytes) !== content) {
+        throw new TypeError(`content does not round-trip through ${encoding}`);
+      }
+      return bytes;
+    },
+  };
+}
+
+export async function loadCodec(encoding: string): Promise<Codec> {
+  if (encoding === 'utf-8') return { decode: utf8toString, encode: utf8fromString };
+  if (encoding === 'utf-16le') return createUtf16Codec('uint8-le');
+  if (encoding === 'utf-16be') return createUtf16Codec('uint8-be');
+  if (MULTI_BYTE_ENCODINGS.includes(encoding)) return loadMultiByteCodec(encoding);
+  const codecs = await import('@exodus/bytes/single-byte.js');
+  return {
+    decode: codecs.createSinglebyteDecoder(encoding),
+    encode: codecs.createSinglebyteEncoder(encoding),
+  };
+}
