@@ -1,6 +1,2 @@
-import type { ReactNode } from 'react';
-
 export { getPublicUrl } from './public-url';
-export function WebPreviewScreen(_props: { bookmarkId: string; path?: string }): ReactNode {
-  return null;
-}
+export { WebPreview, WebPreviewScreen } from './web-preview';

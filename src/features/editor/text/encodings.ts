@@ -7,38 +7,7 @@ export interface Codec {
   encode: (content: string) => Uint8Array;
 }
 
-/** `name` is the WHATWG encoding name. */
-export const ENCODINGS = [
-  { name: 'utf-8', label: 'UTF-8', script: 'Unicode' },
-  { name: 'windows-1252', label: 'Windows-1252', script: 'Western European, Latin-1' },
-  { name: 'iso-8859-15', label: 'ISO-8859-15', script: 'Western European' },
-  { name: 'macintosh', label: 'Mac Roman', script: 'Western European' },
-  { name: 'windows-1250', label: 'Windows-1250', script: 'Central European' },
-  { name: 'iso-8859-2', label: 'ISO-8859-2', script: 'Central European' },
-  { name: 'windows-1251', label: 'Windows-1251', script: 'Cyrillic' },
-  { name: 'koi8-r', label: 'KOI8-R', script: 'Cyrillic' },
-  { name: 'windows-1253', label: 'Windows-1253', script: 'Greek' },
-  { name: 'windows-1254', label: 'Windows-1254', script: 'Turkish' },
-  { name: 'windows-1255', label: 'Windows-1255', script: 'Hebrew' },
-  { name: 'windows-1256', label: 'Windows-1256', script: 'Arabic' },
-  { name: 'windows-1257', label: 'Windows-1257', script: 'Baltic' },
-  { name: 'windows-1258', label: 'Windows-1258', script: 'Vietnamese' },
-  { name: 'windows-874', label: 'Windows-874', script: 'Thai' },
-  { name: 'shift_jis', label: 'Shift JIS', script: 'Japanese' },
-  { name: 'euc-jp', label: 'EUC-JP', script: 'Japanese' },
-  { name: 'gbk', label: 'GBK', script: 'Simplified Chinese' },
-  { name: 'gb18030', label: 'GB18030', script: 'Simplified Chinese' },
-  { name: 'big5', label: 'Big5', script: 'Traditional Chinese' },
-  { name: 'euc-kr', label: 'EUC-KR', script: 'Korean' },
-  { name: 'utf-16le', label: 'UTF-16 LE', script: 'Unicode' },
-  { name: 'utf-16be', label: 'UTF-16 BE', script: 'Unicode' },
-];
-
 const MULTI_BYTE_ENCODINGS = ['big5', 'euc-jp', 'euc-kr', 'gb18030', 'gbk', 'shift_jis'];
-
-export function getEncodingLabel(name: string): string {
-  return ENCODINGS.find((encoding) => encoding.name === name)?.label ?? name.toUpperCase();
-}
 
 export function getBomEncoding(bytes: Uint8Array): string | undefined {
   if (bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf) return 'utf-8';
@@ -79,6 +48,7 @@ async function loadMultiByteCodec(encoding: string): Promise<Codec> {
   };
 }
 
+/** `encoding` is a WHATWG encoding name. */
 export async function loadCodec(encoding: string): Promise<Codec> {
   if (encoding === 'utf-8') return { decode: utf8toString, encode: utf8fromString };
   if (encoding === 'utf-16le') return createUtf16Codec('uint8-le');
