@@ -1,0 +1,43 @@
+import { joinPath } from '@engine';
+
+import { createSystemDialogRunner } from '../device-state';
+import type { CorePlatform, Platform } from '../platform';
+import { createNativeCloud } from './cloud';
+import { createNativeConnectivity, createNativeLifecycle } from './device-state';
+import { createNativeEngine } from './engine';
+import { createNativeFileExchange } from './file-exchange';
+import { createNativeFileSystem, getDatabaseDirectory } from './file-system';
+import { createNativeImageEditing } from './image-editing';
+import { createNativeMedia } from './media';
+import { createSqlitePersister } from './persister';
+import { createNativeSecurity } from './security';
+import { createNativeUrlDownloader } from './url-downloader';
+import { createNativeViewers } from './viewers';
+import { createNativeWeb } from './web';
+
+export async function createNativePlatform(): Promise<Platform> {
+  const [fileSystem, connectivity] = await Promise.all([
+    createNativeFileSystem(),
+    createNativeConnectivity(),
+  ]);
+  const lifecycle = createNativeLifecycle();
+  const core: CorePlatform = {
+    engine: createNativeEngine(joinPath(fileSystem.directories.privateData, 'engine')),
+    fileSystem,
+    createPersister: (store) => createSqlitePersister(store, getDatabaseDirectory()),
+    connectivity,
+    lifecycle,
+    runSystemDialog: createSystemDialogRunner(lifecycle),
+  };
+  return {
+    ...core,
+    cloud: createNativeCloud(core),
+    fileExchange: createNativeFileExchange(core),
+    imageEditing: createNativeImageEditing(core),
+    media: createNativeMedia(core),
+    security: createNativeSecurity(core),
+    urlDownloader: createNativeUrlDownloader(core),
+    viewers: createNativeViewers(core),
+    web: createNativeWeb(core),
+  };
+}

@@ -1,0 +1,29 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Content, Store } from 'tinybase/store';
+
+import type { StorePersister } from '@/store/open-store';
+
+/**
+ * Keeps the store as JSON in one row. TinyBase's own SQLite persister swallows errors, so a failed
+ * load would look like an empty app and the next save would overwrite the user's data.
+ */
+export async function createSqlitePersister(
+  store: Store,
+  directory: string,
+): Promise<StorePersister> {
+  const database = await openDatabaseAsync('store.db', {}, directory);
+  // secure_delete overwrites freed pages, so that a deleted credential leaves no ciphertext.
+  await database.execAsync(`
+    PRAGMA secure_delete = ON;
+    CREATE TABLE IF NOT EXISTS store (id INTEGER PRIMARY KEY, json TEXT NOT NULL);
+  `);
+  return {
+    async loadContent() {
+      const row = await database.getFirstAsync<{ json: string }>('SELECT json FROM store');
+      if (row) store.setContent(JSON.parse(row.json) as Content);
+    },
+    async saveContent() {
+      await database.runAsync('REPLACE INTO store (id, json) VALUES (1, ?)', store.getJson());
+    },
+  };
+}
