@@ -24,12 +24,16 @@ export interface FileListState<Entry> {
   endSelection: () => void;
 }
 
-/** `entries` must keep its identity between renders. */
+type FilterState = [string | null, (filterText: string | null) => void];
+
+/** `entries` must keep its identity between renders. Pass `filter` when it selects `entries`. */
 export function useFileList<Entry extends ListEntry>(
   entries: Entry[] | undefined,
+  filter?: FilterState,
 ): FileListState<Entry> {
   const [sortOrder] = useSetting(sortOrderSetting);
-  const [filterText, setFilterText] = useState<string | null>(null);
+  const ownFilter = useState<string | null>(null);
+  const [filterText, setFilterText] = filter ?? ownFilter;
   const [selectedNames, setSelectedNames] = useState<ReadonlySet<string> | null>(null);
   const query = useDeferredValue(filterText ?? '');
 

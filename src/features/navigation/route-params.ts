@@ -10,7 +10,13 @@ export function createHref(pathname: string, params: object = {}): Href {
 }
 
 /** Returns the `params` that `createHref` encoded. */
+export function decodeRouteParams<Params extends object>({
+  data = '{}',
+}: { data?: string } = {}): Params {
+  return JSON.parse(decodeURIComponent(data.replaceAll('~', '%'))) as Params;
+}
+
 export function useRouteParams<Params extends object>(): Params {
-  const { data = '{}' } = useLocalSearchParams<{ data?: string }>();
-  return useMemo(() => JSON.parse(decodeURIComponent(data.replaceAll('~', '%'))) as Params, [data]);
+  const { data } = useLocalSearchParams<{ data?: string }>();
+  return useMemo(() => decodeRouteParams<Params>({ data }), [data]);
 }
