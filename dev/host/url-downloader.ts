@@ -37,7 +37,7 @@ export function createHostUrlDownloader(_context: HostContext): UrlDownloader {
         await pipeline(message, createWriteStream(request.outputPath, { flags: 'a' }));
         return response;
       } catch (error) {
-        const networkCode = hasResponse ? 'connection_lost' : 'network_unreachable';
+        const networkCode = hasResponse ? 'connection_lost' : 'host_not_found';
         const code = request.signal.aborted ? 'cancelled' : networkCode;
         const serverReply = (error as Error).message;
         throw new EngineError(code, 'The GET request failed', { serverReply });

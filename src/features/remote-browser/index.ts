@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
-export function RemoteBrowserScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { ListingSync } from './listings/listing-sync';
+export { RemoteBrowserScreen } from './remote-browser-screen';
+export { useRemoteDirectoryPicker } from './use-remote-directory-picker';

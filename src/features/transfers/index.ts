@@ -1,10 +1,6 @@
-import type { ReactNode } from 'react';
-export function TransfersProvider({ children }: { children: ReactNode }) {
-  return children;
-}
-export function TransferBar(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
-export function useTransfersSheet(): () => void {
-  return () => {};
-}
+export { normalizeDownloadUrl } from './download-url';
+export type { UploadSource } from './transfer-planner';
+export { TransfersProvider } from './transfers-provider';
+export { useTransferActions } from './use-transfer-actions';
+export { TransferBar } from './views/transfer-bar';
+export { useTransfersSheet } from './views/transfers-sheet';

@@ -47,7 +47,7 @@ async function appendToFile(request: UrlRequest): Promise<UrlResponse> {
   } catch (error) {
     if (signal.aborted) throw new EngineError('cancelled', 'The URL download was aborted');
     // The library reports the system's localized message and no error code.
-    const code = hasResponse ? 'connection_lost' : 'network_unreachable';
+    const code = hasResponse ? 'connection_lost' : 'host_not_found';
     const serverReply = (error as Error).message;
     throw new EngineError(code, 'The GET request failed', { serverReply, cause: error });
   } finally {

@@ -37,8 +37,8 @@ export interface Transfer {
   /** The first entries of a directory that failed. `failureCount` counts all of them. */
   failures: EntryFailure[];
   failureCount: number;
-  /** The server's reply to a step that failed without failing the transfer. */
-  warning: string | null;
+  /** The last skipped link, or the last step that the server refused without failing the transfer. */
+  warning: { path: string; serverReply?: string } | null;
   resizeMaxPx: number | null;
   finishedAt: number | null;
 }

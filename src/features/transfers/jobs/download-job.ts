@@ -5,6 +5,7 @@ import {
   type EntryFailure,
   type RemoteEntry,
 } from '@engine';
+import { convertToLocalPath } from '@engine/session/remote-names';
 
 import { getTransferOptions, throwIfAborted, type SiteJob } from './job';
 import { saveDirectory, saveFile } from './save-download';
@@ -60,7 +61,7 @@ async function downloadFailedEntries(job: SiteJob): Promise<EntryFailure[]> {
       filesTotal: transfer.failureCount,
     });
     const relativePath = path.slice(transfer.remotePath.length);
-    const stagingPath = job.workDirectory.stagingPath + relativePath;
+    const stagingPath = job.workDirectory.stagingPath + convertToLocalPath(relativePath);
     const entryFailures = await collectFailures(path, async () => {
       const { type } = await getExistingEntry(job, path);
       await job.fileSystem.createDirectory(getParentPath(stagingPath));

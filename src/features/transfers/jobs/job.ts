@@ -38,7 +38,7 @@ export function getTransferOptions(job: Job): TransferOptions {
     onProgress: job.onProgress,
     resumeState: job.resumeState,
     onResumeState: job.workDirectory.saveResumeState,
-    onWarning: ({ path, serverReply }) => job.updateTransfer({ warning: serverReply ?? path }),
+    onWarning: ({ path, serverReply }) => job.updateTransfer({ warning: { path, serverReply } }),
   };
 }
 

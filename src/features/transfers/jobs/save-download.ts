@@ -12,6 +12,8 @@ import type { SiteJob } from './job';
 /** Bounds the hashing time and the store's growth for one directory. */
 const MAX_ORIGIN_COUNT = 500;
 const HASH_CONCURRENCY = 8;
+/** What `convertToLocalPath` writes for a byte that the site's encoding cannot decode. */
+const ESCAPED_BYTE_PATTERN = /%[89A-F][0-9A-F]/;
 const SOURCE_CATEGORIES: FileCategory[] = ['code', 'config', 'text'];
 
 export async function saveFile(job: SiteJob, remoteModifiedAt: number | null): Promise<void> {
@@ -42,7 +44,7 @@ async function moveFile(job: SiteJob, stagingPath: string, path: string): Promis
 
 function isSourceFile({ name, size }: FileStatus): boolean {
   // A name that could not be decoded no longer identifies its remote file.
-  if (name.includes('\uFFFD') || size > MAX_EDITABLE_BYTE_COUNT) return false;
+  if (ESCAPED_BYTE_PATTERN.test(name) || size > MAX_EDITABLE_BYTE_COUNT) return false;
   return SOURCE_CATEGORIES.includes(getFileCategory(name));
 }
 
