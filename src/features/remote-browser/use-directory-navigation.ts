@@ -12,7 +12,7 @@ export interface DirectoryNavigation {
 }
 
 function getRouteData(location: RemoteLocation): unknown {
-  return (createHref('/browse', location) as { params: { data: string } }).params.data;
+  return (createHref('/browse', location) as { params?: { data?: string } }).params?.data;
 }
 
 export function useDirectoryNavigation(
