@@ -1,4 +1,5 @@
 import { EngineError, getBaseName, hasErrorCode, type Protocol } from '@engine';
+import { getSystemErrorCode, toEngineError } from '@engine/native/system-error';
 
 import { formatCount } from '@/ui';
 
@@ -18,7 +19,9 @@ function getErrorText(error: unknown) {
 }
 
 /** Turns any error into the user's words. With `site`, a refused login names the account. */
-export function describeError(error: unknown, site?: SiteFields): ErrorDescription {
+export function describeError(cause: unknown, site?: SiteFields): ErrorDescription {
+  // The file system rejects with system errors, such as ENOSPC.
+  const error = getSystemErrorCode(cause) ? toEngineError(cause) : cause;
   const [title, message] = getErrorText(error);
   if (!(error instanceof EngineError)) return { title, message };
   const { serverReply, failures = [] } = error;
@@ -30,10 +33,10 @@ export function describeError(error: unknown, site?: SiteFields): ErrorDescripti
   }
   if (error.code === 'partial_failure' && failures.length > 0) {
     const [firstFailure] = failures;
-    const [cause] = ENGINE_ERROR_TEXTS[firstFailure.code];
+    const [reason] = ENGINE_ERROR_TEXTS[firstFailure.code];
     return {
       title: `${formatCount(failures.length, 'item')} failed`,
-      message: `${getBaseName(firstFailure.path)}: ${cause}. ${message}`,
+      message: `${getBaseName(firstFailure.path)}: ${reason}. ${message}`,
       serverReply: firstFailure.serverReply,
     };
   }

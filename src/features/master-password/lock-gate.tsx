@@ -7,6 +7,7 @@ import { Screen, useBackButton, useTheme } from '@/ui';
 
 import { ResetView } from './reset-view';
 import { UnlockForm } from './unlock-form';
+import { useResetCleanup } from './use-reset-cleanup';
 import { useVault, useVaultState } from './vault-context';
 
 function UnlockScreen() {
@@ -33,14 +34,14 @@ export function LockGate({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const vault = useVault();
   const { isLocked, hasPassword } = useVaultState();
+  useResetCleanup();
   const isInBackground = useStore(lifecycle, (state) => state.appState === 'background');
   // Hiding in the background means that no content shows in the frames before a late lock.
   const isHidden = isLocked || (hasPassword && isInBackground);
 
   useEffect(() => {
     // It fails only while Android has no activity, and then no window exists to protect.
-    const applyPrivacy = () => void security.setAppSwitcherPrivacy(hasPassword).catch(() => {});
-    if (!isInBackground) applyPrivacy();
+    if (!isInBackground) security.setAppSwitcherPrivacy(hasPassword).catch(() => {});
   }, [security, hasPassword, isInBackground]);
 
   useEffect(

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
-export function SettingsScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { LicensesScreen } from './licenses-screen';
+export { SettingsScreen } from './settings-screen';
+export { TrustedServersScreen } from './trusted-servers-screen';

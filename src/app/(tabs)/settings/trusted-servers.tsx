@@ -1,0 +1,1 @@
+export { TrustedServersScreen as default } from '@/features/settings';
