@@ -5,8 +5,8 @@ import type { FileSystem } from './file-system';
 async function getDirectoryByteCount(fileSystem: FileSystem, path: string): Promise<number> {
   const entries = await fileSystem.listDirectory(path);
   const byteCounts = await Promise.all(
-    entries.map(async ({ name, type, size }) =>
-      type === 'directory' ? await getDirectoryByteCount(fileSystem, joinPath(path, name)) : size,
+    entries.map(async ({ name, kind, size }) =>
+      kind === 'directory' ? await getDirectoryByteCount(fileSystem, joinPath(path, name)) : size,
     ),
   );
   return byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);

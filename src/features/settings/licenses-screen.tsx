@@ -79,7 +79,7 @@ export function LicensesScreen() {
           contentContainerStyle={{ paddingBottom: FLOATING_BAR_CLEARANCE }}
         />
       ) : (
-        <SkeletonRows />
+        <SkeletonRows label="Loading licenses" />
       )}
     </Screen>
   );
