@@ -70,6 +70,11 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+export async function longPressControl(name: string) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(control, 'longPress'));
+}
+
 export async function typeText(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));

@@ -1,4 +1,2 @@
-import type { ReactNode } from 'react';
-export function LocalFilesScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { IncomingFilesReceiver } from './incoming-files-receiver';
+export { LocalFilesScreen } from './local-files-screen';

@@ -4,8 +4,10 @@ import { useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { IncomingFilesReceiver } from '@/features/local-files';
 import { LockGate } from '@/features/master-password';
 import { useWorkspace } from '@/features/navigation';
+import { ListingSync } from '@/features/remote-browser';
 import { DialogHost, ToastHost, useDialogs, useTheme } from '@/ui';
 
 import { ErrorBoundary } from './recovery';
@@ -38,6 +40,8 @@ export function RootLayout() {
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="auto" />
           <ServiceProviders>
+            <IncomingFilesReceiver />
+            <ListingSync />
             <LockGate>
               <ScreenErrorBoundary>
                 <DialogHost>

@@ -1,0 +1,68 @@
+import { getBaseName } from '@engine';
+
+import { formatAddress } from '@/features/connections';
+import { describeEntries } from '@/features/file-list';
+import type { LocalEntry } from '@/features/local-library';
+import { useRemoteDirectoryPicker } from '@/features/remote-browser';
+import { useTransferActions } from '@/features/transfers';
+import { useAppStore } from '@/store';
+import { bookmarksTable, type Bookmark } from '@/store/schema/bookmarks';
+import { Card, Row, SheetHeading } from '@/ui';
+
+import type { ActionContext } from './action-context';
+
+function compareLastUse(left: Bookmark, right: Bookmark): number {
+  return (right.lastUsedAt ?? 0) - (left.lastUsedAt ?? 0);
+}
+
+async function pickSite({ dialogs, navigator }: ActionContext, bookmarks: Bookmark[]) {
+  if (bookmarks.length === 0) {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'No sites yet',
+      message: 'Add a server first, then upload to it.',
+      confirmLabel: 'Add a site',
+    });
+    if (isConfirmed) navigator.openSiteEditor();
+    return undefined;
+  }
+  return dialogs.showSheet<Bookmark>({ label: 'Upload to' }, (close) => (
+    <>
+      <SheetHeading title="Upload to" />
+      <Card>
+        {[...bookmarks].sort(compareLastUse).map((bookmark) => (
+          <Row
+            key={bookmark.id}
+            hasChevron
+            title={bookmark.name}
+            subtitle={formatAddress(bookmark)}
+            onPress={() => close(bookmark)}
+          />
+        ))}
+      </Card>
+    </>
+  ));
+}
+
+/** Returns the action that asks for a site and a directory, then queues the upload. */
+export function useSiteUpload(): (context: ActionContext, entries: LocalEntry[]) => Promise<void> {
+  const store = useAppStore();
+  const transfers = useTransferActions();
+  const pickRemoteDirectory = useRemoteDirectoryPicker();
+
+  return async (context, entries) => {
+    const bookmark = await pickSite(context, store.getRows(bookmarksTable));
+    if (!bookmark) return;
+    const remoteDirectory = await pickRemoteDirectory({
+      bookmarkId: bookmark.id,
+      title: `Upload ${describeEntries(entries)}`,
+      confirmLabel: 'Upload here',
+    });
+    if (remoteDirectory === undefined) return;
+    const sources = entries.map(({ path, type }) => ({
+      name: getBaseName(path),
+      localPath: context.library.getAbsolutePath(path),
+      isDirectory: type === 'dir',
+    }));
+    await transfers.uploadEntries({ bookmarkId: bookmark.id, remoteDirectory, sources });
+  };
+}
