@@ -11,6 +11,8 @@ module.exports = {
   testTimeout: 60_000,
   moduleNameMapper: {
     '/node-implementations$': '<rootDir>/test/native/native-implementations.ts',
+    // Metro never selects the package's `node` variants, which reject the Buffer polyfill.
+    '^@exodus/bytes/(.*)$': '<rootDir>/node_modules/@exodus/bytes/$1',
     ...moduleNameMapper,
   },
   transform: createTransform('android'),

@@ -9,7 +9,7 @@ export function waitForResult<Result>(
   timeoutMs: number,
   closeSignal?: AbortSignal,
 ): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let cancel = () => {};
   return new Promise<Result>((resolve, reject) => {
     result.then(resolve, (error) => reject(toSystemError(error)));
