@@ -21,4 +21,18 @@ globalThis.device = createDevice(globalThis.previewOptions?.deviceState);
 // A reload is a relaunch, which starts at the first screen as it does on a phone.
 history.replaceState(null, '', '/');
 
+// A browser scrolls to a field that is focused while its sheet is still sliding in; a phone does not.
+document.addEventListener('focusin', ({ target }) => {
+  const dialog = (target as HTMLElement).closest('[role=dialog]');
+  requestAnimationFrame(() => {
+    for (
+      let parent = target as HTMLElement | null;
+      dialog && parent;
+      parent = parent.parentElement
+    ) {
+      if (getComputedStyle(parent).overflowY === 'hidden') parent.scrollTop = 0;
+    }
+  });
+});
+
 registerApp(connectHost(hostUrl).then((host) => createStandInPlatform(host, globalThis.device)));

@@ -5,6 +5,8 @@ import { getLaunchOptions, VIEWPORTS } from './support/chromium';
 const SCREENSHOT_TESTS = /\.screenshots\.ts$/;
 
 export default defineConfig({
+  // The engine runs in the test process and loads its TypeScript modules with import().
+  '@playwright/test': { babelPlugins: [['@babel/plugin-transform-dynamic-import']] },
   globalSetup: './support/export-preview.ts',
   outputDir: '../../build/browser-results',
   fullyParallel: true,

@@ -33,6 +33,11 @@ export function Breadcrumb({ path, rootIcon, rootLabel, onSelect }: BreadcrumbPr
     >
       <Touchable label={`Go to ${rootLabel}`} onPress={() => selectDepth(0)} style={styles.root}>
         <Icon icon={rootIcon} color="textSecondary" size={17} />
+        {segments.length === 0 && (
+          <Text maxFontSizeMultiplier={1.5} style={[styles.label, styles.currentLabel]}>
+            {rootLabel}
+          </Text>
+        )}
       </Touchable>
       {segments.map((segment, index) => {
         const isCurrent = index === segments.length - 1;
@@ -62,7 +67,14 @@ export function Breadcrumb({ path, rootIcon, rootLabel, onSelect }: BreadcrumbPr
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center' },
-  root: { height: MIN_TOUCH_SIZE, paddingLeft: 16, paddingRight: 6, justifyContent: 'center' },
+  root: {
+    height: MIN_TOUCH_SIZE,
+    paddingLeft: 16,
+    paddingRight: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   segment: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 5, justifyContent: 'center' },
   label: { fontSize: 14 },
   currentLabel: { fontWeight: '600' },

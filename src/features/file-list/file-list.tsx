@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_BAR_CLEARANCE, StateView, useTheme } from '@/ui';
 
@@ -65,6 +65,26 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
     />
   );
 
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshEntries}
+      tintColor={colors.textSecondary}
+    />
+  );
+
+  if (list.visibleEntries.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.emptyContent}
+      >
+        {list.filterText ? noMatchState : props.emptyState}
+      </ScrollView>
+    );
+  }
+
   return (
     <View
       style={styles.fill}
@@ -88,18 +108,11 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
             onShowActions={showActions}
           />
         )}
-        ListEmptyComponent={list.filterText ? noMatchState : props.emptyState}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshEntries}
-            tintColor={colors.textSecondary}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </View>
   );
@@ -107,5 +120,6 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, paddingBottom: FLOATING_BAR_CLEARANCE },
+  emptyContent: { flexGrow: 1 },
+  content: { paddingBottom: FLOATING_BAR_CLEARANCE },
 });

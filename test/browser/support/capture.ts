@@ -7,7 +7,9 @@ import { VIEWPORTS } from './chromium';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const FONT_PATH = require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
 /** Longer than a sheet's animation. */
-const SETTLE_DELAY_MS = 450;
+const SETTLE_DELAY_MS = 350;
+/** Lets the new window size render before its text is scaled. */
+const RENDER_DELAY_MS = 150;
 
 interface Variant {
   viewport: { width: number; height: number };
@@ -59,6 +61,7 @@ export async function createCapture(page: Page, deviceName: string) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme: colorScheme ?? 'light' });
+    await page.waitForTimeout(RENDER_DELAY_MS);
     await page.evaluate(scaleText, fontScale);
   }
 
