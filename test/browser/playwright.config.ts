@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test';
+import { register } from 'node:module';
+import { pathToFileURL } from 'node:url';
 
 import { getLaunchOptions, VIEWPORTS } from './support/chromium';
+
+register('./support/dynamic-import-hooks.mjs', pathToFileURL(__filename));
 
 const SCREENSHOT_TESTS = /\.screenshots\.ts$/;
 
 export default defineConfig({
-  // The engine runs in the test process and loads its TypeScript modules with import().
-  '@playwright/test': { babelPlugins: [['@babel/plugin-transform-dynamic-import']] },
   globalSetup: './support/export-preview.ts',
   outputDir: '../../build/browser-results',
   fullyParallel: true,
