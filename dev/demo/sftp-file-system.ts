@@ -16,7 +16,8 @@ export interface SftpReply {
 export interface SftpOperation {
   name: string;
   path: string;
-  run(): SftpReply | void;
+  isOpenedForWriting: boolean;
+  run: () => SftpReply | void;
 }
 
 interface OpenEntry {
@@ -60,7 +61,16 @@ export class SftpFileSystem {
     const name =
       extension ?? Object.entries(PacketType).find(([, type]) => type === packet.type)?.[0];
     const path = this.openEntries.get(argument)?.path ?? posix.resolve('/', argument);
-    return { name: name ?? 'UNKNOWN', path, run: () => this.runRequest(packet, argument, path) };
+    const openFlags = packet.type === PacketType.OPEN ? packet.readUint32() : 0;
+    return {
+      name: name ?? 'UNKNOWN',
+      path,
+      isOpenedForWriting: (openFlags & OpenFlag.WRITE) !== 0,
+      run: () =>
+        packet.type === PacketType.OPEN
+          ? this.openFile(path, openFlags, readAttributes(packet))
+          : this.runRequest(packet, argument, path),
+    };
   }
 
   closeAllHandles(): void {
@@ -70,8 +80,6 @@ export class SftpFileSystem {
   private runRequest(packet: PacketReader, handle: string, path: string): SftpReply | void {
     const localPath = this.getLocalPath(path);
     switch (packet.type) {
-      case PacketType.OPEN:
-        return this.openFile(path, packet.readUint32(), readAttributes(packet));
       case PacketType.OPENDIR:
         return this.addHandle({ path, unreadNames: fs.readdirSync(localPath, 'latin1') });
       case PacketType.CLOSE:
