@@ -58,7 +58,7 @@ export async function startSharing(app, page) {
   return {
     httpUrl: await page.getByText(/^http:\/\/127\.0\.0\.1:\d+$/).innerText(),
     ftpUrl: await page.getByText(/^ftp:\/\/127\.0\.0\.1:\d+$/).innerText(),
-    password: await page.getByText(/^\w{4}-\w{4}$/).innerText(),
+    password: await app.getControl('Password').getByText('-').innerText(),
   };
 }
 
