@@ -13,6 +13,9 @@ export interface ServerFeatures {
   canChangeMode: boolean;
   /** The server passes names through as bytes, whether or not they are UTF-8. */
   canUseLegacyNames: boolean;
+  /** Names that the server can list, read and delete, but not create. */
+  refusedFileNames: string[];
+  refusedDirectoryNames: string[];
 }
 
 export interface ConformanceTarget extends Partial<ServerFeatures> {
@@ -20,8 +23,16 @@ export interface ConformanceTarget extends Partial<ServerFeatures> {
   startServer: () => Promise<ConformanceServer>;
 }
 
+const DEFAULT_FEATURES: ServerFeatures = {
+  hasPassword: true,
+  canChangeMode: true,
+  canUseLegacyNames: true,
+  refusedFileNames: [],
+  refusedDirectoryNames: [],
+};
+
 export function describeConformance(target: ConformanceTarget) {
-  const features = { hasPassword: true, canChangeMode: true, canUseLegacyNames: true, ...target };
+  const features = { ...DEFAULT_FEATURES, ...target };
   describe(target.name, () => {
     const site = new SiteFixture(target.startServer);
     describeConnections(site, features);

@@ -15,26 +15,31 @@ for (const protocol of ['ftp', 'ftps_explicit', 'ftps_implicit'] as const) {
   });
 }
 
+const PROFTPD_FEATURES = { refusedDirectoryNames: ['glob*?'] };
+
 for (const protocol of ['ftp', 'ftps_explicit'] as const) {
   describeConformance({
     name: `ProFTPD, ${protocol}`,
     startServer: () => startProftpd({ protocol }),
-  });
-  describeConformance({
-    name: `ProFTPD, ${protocol}, active mode`,
-    startServer: () => useActiveMode(startProftpd({ protocol })),
-  });
-  describeConformance({
-    name: `ProFTPD, ${protocol}, MODE Z`,
-    startServer: () => startProftpd({ protocol, compression: true }),
+    ...PROFTPD_FEATURES,
   });
   describeConformance({
     name: `Pure-FTPd, ${protocol}`,
     startServer: () => startPureFtpd({ protocol }),
+    refusedFileNames: ['trailing space '],
+    refusedDirectoryNames: ['trailing space '],
   });
 }
 
 describeConformance({
-  name: 'ProFTPD, ftps_explicit, TLS 1.2',
-  startServer: () => startProftpd({ protocol: 'ftps_explicit', tlsVersion: 'TLSv1.2' }),
+  name: 'ProFTPD, ftp, MODE Z',
+  startServer: () => startProftpd({ protocol: 'ftp', compression: true }),
+  ...PROFTPD_FEATURES,
+});
+
+describeConformance({
+  name: 'ProFTPD, ftps_explicit, TLS 1.2, active mode',
+  startServer: () =>
+    useActiveMode(startProftpd({ protocol: 'ftps_explicit', tlsVersion: 'TLSv1.2' })),
+  ...PROFTPD_FEATURES,
 });

@@ -144,3 +144,14 @@ test.each(['\r', '\n', '\0'])(
     expect(site.server.countCommands('RNFR')).toBe(0);
   },
 );
+
+test('sends no RNTO after a refused RNFR once the server may hold an earlier source', async () => {
+  const RNFR = (client: ScriptedClient, path: string) =>
+    client.reply(path === '/a' ? '350 Ready' : '550 Failed');
+  await site.connect({ handlers: { RNFR, RNTO: '550 Forbidden filename' } });
+  await expect(site.driver.renameEntry('/a', '/forbidden')).rejects.toThrow();
+
+  await expect(site.driver.renameEntry('/missing', '/index.html')).rejects.toThrow();
+
+  expect(site.server.commands).not.toContain('RNTO /index.html');
+});
