@@ -48,7 +48,9 @@ function PageError({ description, onRetry }: { description: string; onRetry: () 
   const actions = [{ label: 'Retry', onPress: onRetry }];
   if (!isConnected) {
     const message = 'Connect to Wi-Fi or mobile data to see this page.';
-    return <StateView icon={WifiOff} color="warning" title="No network" {...{ message, actions }} />;
+    return (
+      <StateView icon={WifiOff} color="warning" title="No network" {...{ message, actions }} />
+    );
   }
   return (
     <StateView
@@ -150,7 +152,13 @@ export function WebPreview({ bookmarkId, path, isPane, onClose }: WebPreviewProp
           isDisabled={!page}
           onPress={() => page && void copyText(page.url, 'Address')}
         />
-        <IconButton icon={RotateCw} label="Reload" size={20} isDisabled={!page} onPress={reloadPage} />
+        <IconButton
+          icon={RotateCw}
+          label="Reload"
+          size={20}
+          isDisabled={!page}
+          onPress={reloadPage}
+        />
       </View>
     </View>
   );

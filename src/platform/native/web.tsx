@@ -22,7 +22,11 @@ function WebView({ url, ref, onNavigate, onProgress, onError }: WebViewProps) {
       allowsInlineMediaPlayback
       setSupportMultipleWindows={false}
       onNavigationStateChange={(state) => {
-        onNavigate({ url: state.url, canGoBack: state.canGoBack, canGoForward: state.canGoForward });
+        onNavigate({
+          url: state.url,
+          canGoBack: state.canGoBack,
+          canGoForward: state.canGoForward,
+        });
       }}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onLoadEnd={() => onProgress(1)}

@@ -24,7 +24,8 @@ export interface BufferContent {
 }
 
 /** `revision` counts the edits, including this one. The whole `text` follows a rejected edit. */
-export type BufferEdit = { revision: number; changes: unknown } | { revision: number; text: string };
+export type BufferEdit =
+  { revision: number; changes: unknown } | { revision: number; text: string };
 
 export interface SearchOptions {
   pattern: string;

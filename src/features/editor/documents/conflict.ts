@@ -4,7 +4,12 @@ import type { DocumentRow } from '@/store/schema/editor';
 
 import { getDiff, type Diff } from '../text/diff-rows';
 import { mergeTextFiles } from '../text/merge';
-import { decodeTextFile, encodeTextFile, type EncodingChoice, type TextFile } from '../text/text-file';
+import {
+  decodeTextFile,
+  encodeTextFile,
+  type EncodingChoice,
+  type TextFile,
+} from '../text/text-file';
 import { getEncodingChoice } from './document-rows';
 import type { EditorContext } from './editor-context';
 import type { FetchedContent } from './fetch-content';

@@ -55,7 +55,11 @@ export function getDocumentState(context: EditorContext, id: string): DocumentSt
   return context.documentStates.getState()[id] ?? {};
 }
 
-export function updateDocumentState(context: EditorContext, id: string, cells: DocumentState): void {
+export function updateDocumentState(
+  context: EditorContext,
+  id: string,
+  cells: DocumentState,
+): void {
   context.documentStates.setState({ [id]: { ...getDocumentState(context, id), ...cells } });
 }
 

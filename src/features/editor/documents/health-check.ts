@@ -23,7 +23,11 @@ function waitFor(durationMs: number): Promise<void> {
 }
 
 /** Follows redirects, but never to `editedUrl`: requesting a script runs it. Null is no answer. */
-async function requestFinalStatus(context: EditorContext, rootUrl: string, editedUrl: string | null) {
+async function requestFinalStatus(
+  context: EditorContext,
+  rootUrl: string,
+  editedUrl: string | null,
+) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {

@@ -82,7 +82,9 @@ function getCachedDocuments(context: EditorContext): DocumentRow[] {
 
 export async function getCacheByteCount(context: EditorContext): Promise<number> {
   const hashes = new Set(getCachedDocuments(context).flatMap((row) => row.savedHash ?? []));
-  const byteCounts = await Promise.all([...hashes].map((hash) => context.contents.getByteCount(hash)));
+  const byteCounts = await Promise.all(
+    [...hashes].map((hash) => context.contents.getByteCount(hash)),
+  );
   return byteCounts.reduce<number>((total, byteCount) => total + (byteCount ?? 0), 0);
 }
 

@@ -46,7 +46,11 @@ function adoptOrigin(context: EditorContext, row: DocumentRow, content: FetchedC
   });
 }
 
-async function adoptContent(context: EditorContext, fetchedRow: DocumentRow, content: FetchedContent) {
+async function adoptContent(
+  context: EditorContext,
+  fetchedRow: DocumentRow,
+  content: FetchedContent,
+) {
   const row = getDocument(context, fetchedRow.id);
   // The user may have typed, saved or uploaded while the content was on its way.
   if (hasEditsToKeep(context, row) || row.savedHash !== fetchedRow.savedHash) return;
@@ -89,7 +93,11 @@ export async function loadDocument(context: EditorContext, id: string): Promise<
 }
 
 /** Decodes the saved content again. The caller must have settled the draft, which is dropped. */
-export function changeEncoding(context: EditorContext, id: string, encoding: string): Promise<void> {
+export function changeEncoding(
+  context: EditorContext,
+  id: string,
+  encoding: string,
+): Promise<void> {
   return runDocumentTask(context, id, () => {
     context.store.updateRow(documentsTable, id, { encoding });
     return replaceContent(context, id, getDocument(context, id).savedHash);

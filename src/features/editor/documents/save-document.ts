@@ -12,9 +12,7 @@ import { fetchLocalContent } from './fetch-content';
 import { saveLocalCopy, type SavedCopy } from './save-copy';
 
 export type SaveResult =
-  | { outcome: 'saved' }
-  | { outcome: 'copied'; copy: SavedCopy }
-  | { outcome: 'cancelled' };
+  { outcome: 'saved' } | { outcome: 'copied'; copy: SavedCopy } | { outcome: 'cancelled' };
 
 /** Writes stored content to a local document's file. Does nothing for a remote document. */
 export async function writeLocalFile(context: EditorContext, id: string, hash: string) {

@@ -27,7 +27,11 @@ function isBaseUnchanged(row: DocumentRow, theirs: FetchedContent | null): boole
   return !hasBothTimes || theirs.modifiedAt === row.baseModifiedAt;
 }
 
-function getSides(context: EditorContext, id: string, theirs: FetchedContent | null): ConflictSides {
+function getSides(
+  context: EditorContext,
+  id: string,
+  theirs: FetchedContent | null,
+): ConflictSides {
   const row = getDocument(context, id);
   if (row.savedHash === null) throw new Error(`document ${id} has no saved content`);
   return { row, baseHash: row.baseHash, ourHash: row.savedHash, theirs };
@@ -46,7 +50,11 @@ function rebaseDocument(context: EditorContext, sides: ConflictSides, hash: stri
   });
 }
 
-async function saveConflictCopy(context: EditorContext, sides: ConflictSides, target: RemoteTarget) {
+async function saveConflictCopy(
+  context: EditorContext,
+  sides: ConflictSides,
+  target: RemoteTarget,
+) {
   const { row, ourHash, theirs } = sides;
   const copy = await saveRemoteCopy(context, ourHash, target, theirs?.mode ?? null);
   // The edits now live in the copy. A file in Local Files is the user's own, and keeps them too.
@@ -99,7 +107,8 @@ async function uploadSavedContent(
 /** Saves on the device first, so that a failure leaves the edits there, marked as not uploaded. */
 export async function uploadDocument(context: EditorContext, id: string): Promise<UploadResult> {
   const target = getRemoteTarget(context, getDocument(context, id));
-  if (!target || getDocumentState(context, id).upload === 'running') return { outcome: 'cancelled' };
+  if (!target || getDocumentState(context, id).upload === 'running')
+    return { outcome: 'cancelled' };
   updateDocumentState(context, id, { upload: 'running' });
   try {
     const result = await context.contents.runOperation(async () => {

@@ -13,7 +13,9 @@ export function selectVersions(rows: VersionRow[], bookmarkId: string, path: str
 }
 
 function getExcessVersions(rows: VersionRow[], added: VersionRow): VersionRow[] {
-  const excessRows = selectVersions(rows, added.bookmarkId, added.path).slice(MAX_VERSIONS_PER_FILE);
+  const excessRows = selectVersions(rows, added.bookmarkId, added.path).slice(
+    MAX_VERSIONS_PER_FILE,
+  );
   const keptRows = rows.filter((row) => !excessRows.includes(row));
   let byteCount = keptRows.reduce((total, row) => total + row.byteCount, 0);
   for (const row of keptRows.sort((left, right) => left.replacedAt - right.replacedAt)) {

@@ -38,7 +38,9 @@ export function getHunks(oldLines: string[], newLines: string[]): Hunk[] {
   const newRegion = newLines.slice(prefixCount, newLines.length - suffixCount);
   const changes = diffArrays(oldRegion, newRegion, { maxEditLength: MAX_EDIT_LENGTH });
   if (!changes) {
-    return [{ startIndex: prefixCount, endIndex: prefixCount + oldRegion.length, lines: newRegion }];
+    return [
+      { startIndex: prefixCount, endIndex: prefixCount + oldRegion.length, lines: newRegion },
+    ];
   }
 
   const hunks: Hunk[] = [];
