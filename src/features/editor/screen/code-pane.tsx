@@ -8,7 +8,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSetting } from '@/store';
 import { wordWrapSetting } from '@/store/schema/editor';
 import { fontSizeSetting } from '@/store/schema/settings';
-import { FastScrollThumb, formatCount, showToast, useIsTablet, useTheme } from '@/ui';
+import { formatCount, showToast, useIsTablet, useTheme } from '@/ui';
+import { FastScrollThumb } from '@/ui/fast-scroll-thumb';
 
 import type { CodeViewCallbacks, SearchOptions, Shortcut } from '../code-view/bridge';
 import CodeView from '../code-view/code-view';
