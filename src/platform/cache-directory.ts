@@ -6,7 +6,7 @@ async function getDirectoryByteCount(fileSystem: FileSystem, path: string): Prom
   const entries = await fileSystem.listDirectory(path);
   const byteCounts = await Promise.all(
     entries.map(async ({ name, kind, size }) =>
-      kind === 'directory' ? await getDirectoryByteCount(fileSystem, joinPath(path, name)) : size,
+      kind === 'dir' ? await getDirectoryByteCount(fileSystem, joinPath(path, name)) : size,
     ),
   );
   return byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);

@@ -54,6 +54,8 @@ export function createConnections(dependencies: ConnectionsDependencies): Connec
   const sessionDependencies = { engine, prompts, decideTrust: createTrustStore(store, prompts) };
   const pool = createSessionPool(openBookmark);
   const logs = new Map<string, LogLine[]>();
+  /** The start path that each session last resolved. */
+  const resolvedPaths = new WeakMap<RemoteSession, string>();
   const changeListeners = new Set<RemoteChangeListener>();
 
   function addLogLine(bookmarkId: string, line: LogLine) {
@@ -109,9 +111,6 @@ export function createConnections(dependencies: ConnectionsDependencies): Connec
     return session;
   }
 
-  /** The start path of each open session when it was resolved. */
-  const resolvedPaths = new WeakMap<RemoteSession, string>();
-
   async function getSession(bookmarkId: string) {
     assertCanConnect();
     const session = await pool.getSession(getBookmark(bookmarkId));
@@ -146,7 +145,8 @@ export function createConnections(dependencies: ConnectionsDependencies): Connec
         if (!isSystemDialogOpen) backgroundTime ??= Date.now();
         return;
       }
-      const wasSuspended = Date.now() - (backgroundTime ?? Infinity) >= SUSPENSION_DELAY_MS;
+      const wasSuspended =
+        backgroundTime !== undefined && Date.now() - backgroundTime >= SUSPENSION_DELAY_MS;
       backgroundTime = undefined;
       if (wasSuspended) pool.discardConnections();
     });

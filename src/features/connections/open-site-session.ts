@@ -27,6 +27,8 @@ export interface SessionRequest {
   signal: AbortSignal;
   onLogLine: (line: LogLine) => void;
   onChallengeChange?: (isPending: boolean) => void;
+  /** Runs when a reconnection is refused, after which the session rejects every call. */
+  onLoginRefused?: () => void;
 }
 
 function getSessionOptions(site: SiteFields, credential: Credential): SessionOptions {
@@ -52,7 +54,7 @@ export function isLoginMissing(site: SiteFields, credential: Credential | undefi
 
 export async function openSiteSession(
   { engine, prompts, decideTrust }: SessionDependencies,
-  { site, credential, signal, onLogLine, onChallengeChange }: SessionRequest,
+  { site, credential, signal, onLogLine, onChallengeChange, onLoginRefused }: SessionRequest,
 ): Promise<RemoteSession> {
   let trustDecision: TrustDecision | undefined;
   try {
@@ -70,7 +72,7 @@ export async function openSiteSession(
           return answers ?? [];
         },
       },
-      { signal, onLogLine },
+      { signal, onLogLine, onLoginRefused },
     );
   } catch (error) {
     const isChanged = hasErrorCode(error, 'identity_rejected') && trustDecision === 'changed';

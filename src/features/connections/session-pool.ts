@@ -27,7 +27,10 @@ export function getSessionKey(bookmark: Bookmark): string {
   return JSON.stringify(SESSION_INPUTS.map((name) => bookmark[name]));
 }
 
-export type SessionControls = Pick<SessionRequest, 'signal' | 'onChallengeChange'>;
+export type SessionControls = Pick<
+  SessionRequest,
+  'signal' | 'onChallengeChange' | 'onLoginRefused'
+>;
 
 interface PoolEntry {
   bookmark: Bookmark;
@@ -76,6 +79,7 @@ export function createSessionPool(
     const opening = openSession(bookmark, {
       signal: controller.signal,
       onChallengeChange: (isPending) => (entry.isChallengePending = isPending),
+      onLoginRefused: () => (entry.refusedAt = Date.now()),
     }).then(
       (session) => (entry.session = session),
       (error: unknown) => {
@@ -91,11 +95,16 @@ export function createSessionPool(
   return {
     getSession(bookmark) {
       const entry = entries.get(bookmark.id);
-      const isExpired = Date.now() - (entry?.refusedAt ?? Infinity) >= REFUSAL_LIFETIME_MS;
-      return (entry && !isExpired ? entry : createEntry(bookmark)).opening;
+      if (!entry) return createEntry(bookmark).opening;
+      if (entry.refusedAt === undefined || Date.now() - entry.refusedAt < REFUSAL_LIFETIME_MS) {
+        return entry.opening;
+      }
+      closeEntry(entry);
+      return createEntry(bookmark).opening;
     },
     forgetRefusal(bookmarkId) {
-      if (entries.get(bookmarkId)?.refusedAt !== undefined) entries.delete(bookmarkId);
+      const entry = entries.get(bookmarkId);
+      if (entry?.refusedAt !== undefined) closeEntry(entry);
     },
     closeOutdatedSessions(getBookmark) {
       for (const entry of entries.values()) {
