@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['<rootDir>/test/native/setup.js'],
   testMatch: [
     '<rootDir>/test/native/**/*.test.ts',
-    '<rootDir>/test/engine/{archive,contract,keys,share}/**/*.test.ts',
+    '<rootDir>/test/engine/{archive,contract,ftp,keys,share}/**/*.test.ts',
   ],
   testTimeout: 60_000,
   moduleNameMapper: {

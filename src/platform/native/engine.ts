@@ -3,12 +3,13 @@ import { createProtocolEngine } from '@engine/create-protocol-engine';
 import { createNativeFileAccess, createNativeNetwork } from '@engine/native/hybrid-objects';
 import { runBackgroundTask, verifyCertificateChain } from '@modules/system-services';
 
+type QuickCryptoModule = typeof import('react-native-quick-crypto');
+
 // quick-crypto is slow to load, so both of its uses load it on demand and not at the app's start.
 
 function getRandomBytes(byteCount: number): Uint8Array {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` is asynchronous
-  const { default: quickCrypto } =
-    require('react-native-quick-crypto') as typeof import('react-native-quick-crypto');
+  const quickCrypto = (require('react-native-quick-crypto') as QuickCryptoModule).default;
   return Uint8Array.from(quickCrypto.randomBytes(byteCount));
 }
 
