@@ -7,7 +7,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { IconButton } from './button';
 import { ErrorText } from './card';
-import { Icon } from './icon';
+import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import {
   createStyles,
@@ -110,11 +110,12 @@ export function TextField({ error, trailing, ...props }: FieldProps) {
 interface SearchFieldProps extends InputProps {
   value: string;
   onChangeText: (text: string) => void;
+  icon?: IconComponent;
   /** Replaces the clear button. */
   trailing?: ReactNode;
 }
 
-export function SearchField({ trailing, ...props }: SearchFieldProps) {
+export function SearchField({ icon = Search, trailing, ...props }: SearchFieldProps) {
   const styles = useStyles();
   const clearButton = props.value !== '' && (
     <IconButton
@@ -127,7 +128,7 @@ export function SearchField({ trailing, ...props }: SearchFieldProps) {
   );
   return (
     <View style={styles.search}>
-      <Icon icon={Search} color="textSecondary" size={18} />
+      <Icon icon={icon} color="textSecondary" size={18} />
       <Input role="searchbox" placeholder={props.label} returnKeyType="search" {...props} />
       {trailing ?? clearButton}
     </View>

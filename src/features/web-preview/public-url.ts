@@ -2,20 +2,17 @@ import { isWithinDirectory } from '@engine';
 
 import type { Bookmark } from '@/store/schema/bookmarks';
 
-/** A byte that the site's encoding cannot decode; see `RemoteEntry.name`. */
-const ESCAPED_BYTE = /([\udc80-\udcff])/u;
+/** A byte 0xNN that the site's encoding cannot decode is U+DCNN; see `RemoteEntry.name`. */
 const ESCAPE_BASE = 0xdc00;
 
+function encodeCharacter(character: string): string {
+  const byte = character.charCodeAt(0) - ESCAPE_BASE;
+  const isEscapedByte = byte >= 0x80 && byte <= 0xff;
+  return isEscapedByte ? `%${byte.toString(16).toUpperCase()}` : encodeURIComponent(character);
+}
+
 function encodeSegment(segment: string): string {
-  // The capture group puts each escaped byte at an odd index.
-  return segment
-    .split(ESCAPED_BYTE)
-    .map((part, index) =>
-      index % 2 === 0
-        ? encodeURIComponent(part)
-        : `%${(part.charCodeAt(0) - ESCAPE_BASE).toString(16).toUpperCase()}`,
-    )
-    .join('');
+  return Array.from(segment, encodeCharacter).join('');
 }
 
 /** Returns null when the site has no web root or `remotePath` is outside its start path. */

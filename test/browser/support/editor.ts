@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { expect } from './fixtures';
 import type { PreviewApp } from './preview-app';
 
 export function getCode(page: Page) {

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Replace from 'lucide-react-native/icons/replace';
 import X from 'lucide-react-native/icons/x';
 import { useState, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
@@ -156,6 +157,7 @@ export function FindBar({ search, link, inputRef, onChange, onClose }: FindBarPr
           <View style={styles.replaceField}>
             <SearchField
               {...fieldProps}
+              icon={Replace}
               label="Replace with"
               placeholder="With"
               autoFocus
