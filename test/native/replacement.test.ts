@@ -93,3 +93,26 @@ describe.each([
     expect(describeFile()).toEqual({ ...original, content: 'new' });
   });
 });
+
+test.each([
+  ['link.php', 'renamed.php'],
+  ['other.php', 'link.php'],
+])(
+  "ProFTPD's SFTP, which would follow the link, is not asked to rename %s to %s",
+  async (source, target) => {
+    const { server, openSession } = await prepareRealSite(startProftpd({ protocol: 'sftp' }));
+    const root = server.rootDirectory;
+    fs.writeFileSync(`${root}/index.php`, 'live');
+    fs.writeFileSync(`${root}/other.php`, 'other');
+    fs.symlinkSync('index.php', `${root}/link.php`);
+    server.transferOwnership();
+    const session = await openSession();
+
+    const rename = session.renameEntry(`${root}/${source}`, `${root}/${target}`, {
+      canReplace: true,
+    });
+
+    await expect(rename).rejects.toMatchObject({ code: 'unsupported' });
+    expect(fs.readFileSync(`${root}/index.php`, 'utf8')).toBe('live');
+  },
+);
