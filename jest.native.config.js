@@ -8,6 +8,8 @@ module.exports = {
     '<rootDir>/test/native/**/*.test.ts',
     '<rootDir>/test/engine/{archive,contract,ftp,keys,share}/**/*.test.ts',
   ],
+  // This file starts ftp-srv, which cannot load on the `fs` polyfill.
+  testPathIgnorePatterns: ['<rootDir>/test/engine/ftp/tls.test.ts'],
   testTimeout: 60_000,
   moduleNameMapper: {
     '/node-implementations$': '<rootDir>/test/native/native-implementations.ts',
