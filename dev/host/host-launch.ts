@@ -25,11 +25,25 @@ export async function startLaunch(dataDirectory: string, sites: DemoSite[]): Pro
     openSession: (...parameters) => host.engine.openSession(...parameters).then(trackResource),
     startShareServer: (options) => host.engine.startShareServer(options).then(trackResource),
   };
+  // The app's objects outlive a launch here, but must not overwrite the next launch's files.
+  const pendingCalls = new Set<Promise<unknown>>();
+  function trackWrite<Parameters extends unknown[]>(
+    write: (...parameters: Parameters) => Promise<void>,
+  ) {
+    return (...parameters: Parameters) => {
+      if (hasEnded) return new Promise<void>(() => {});
+      const call = write(...parameters).finally(() => pendingCalls.delete(call));
+      pendingCalls.add(call);
+      return call;
+    };
+  }
+
+  const fileSystem = { ...host.fileSystem, writeFile: trackWrite(host.fileSystem.writeFile) };
   return {
-    host: { ...host, engine },
+    host: { ...host, engine, fileSystem },
     async endLaunch() {
       hasEnded = true;
-      await Promise.allSettled(resources.map((resource) => resource.close()));
+      await Promise.allSettled([...pendingCalls, ...resources.map((resource) => resource.close())]);
     },
   };
 }

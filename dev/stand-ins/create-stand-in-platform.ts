@@ -1,4 +1,3 @@
-import type { Content } from 'tinybase/store';
 import { createStore } from 'zustand/vanilla';
 
 import {
@@ -22,13 +21,10 @@ import { createViewersStandIn } from './viewers';
 import { createWebStandIn } from './web';
 
 function createFilePersister({ fileSystem, storePath }: Host): CreatePersister {
-  return (store) =>
+  return () =>
     Promise.resolve({
-      async loadContent() {
-        const json = await fileSystem.readText(storePath);
-        if (json !== undefined) store.setContent(JSON.parse(json) as Content);
-      },
-      saveContent: () => fileSystem.writeFile(storePath, store.getJson()),
+      loadJson: () => fileSystem.readText(storePath),
+      saveJson: (json) => fileSystem.writeFile(storePath, json),
     });
 }
 

@@ -33,7 +33,7 @@ export interface FileSystem
   /** Resolves with fewer than `byteCount` bytes only at the end of the file. */
   readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   /** Atomic and durable: `path` holds the whole old or new content. Creates missing parents. */
-  writeFile(path: string, content: Uint8Array | string): Promise<void>;
+  writeFile: (path: string, content: Uint8Array | string) => Promise<void>;
   /** Writes `content` at `offset`, creating the file when it is missing. Not atomic. */
   writeRange(path: string, offset: number, content: Uint8Array): Promise<void>;
   /** Decodes as UTF-8. Resolves with undefined when the file does not exist. */

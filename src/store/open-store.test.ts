@@ -8,13 +8,11 @@ function createDisk(json) {
   const disk = {
     json,
     saveError: undefined,
-    createPersister: async (store) => ({
-      async loadContent() {
-        if (disk.json !== undefined) store.setContent(JSON.parse(disk.json));
-      },
-      async saveContent() {
+    createPersister: async () => ({
+      loadJson: async () => disk.json,
+      async saveJson(newJson) {
         if (disk.saveError) throw disk.saveError;
-        disk.json = store.getJson();
+        disk.json = newJson;
       },
     }),
   };

@@ -1,4 +1,4 @@
-import { createStore, type Store } from 'tinybase/store';
+import { createStore, type Content } from 'tinybase/store';
 
 import { createAppStore, type AppStore } from './app-store';
 
@@ -7,11 +7,12 @@ const SCHEMA_VERSION = 1;
 
 /** Both methods reject on failure, unlike those of a TinyBase persister. */
 export interface StorePersister {
-  loadContent(): Promise<void>;
-  saveContent(): Promise<void>;
+  /** Resolves with undefined before the first save. */
+  loadJson(): Promise<string | undefined>;
+  saveJson(json: string): Promise<void>;
 }
 
-export type CreatePersister = (store: Store) => Promise<StorePersister>;
+export type CreatePersister = () => Promise<StorePersister>;
 
 /** Loads the store and saves it after every change. Nothing is saved if loading fails. */
 export async function openStore(
@@ -19,8 +20,9 @@ export async function openStore(
   onSaveError: (error: unknown) => void,
 ): Promise<AppStore> {
   const store = createStore();
-  const persister = await createPersister(store);
-  await persister.loadContent();
+  const persister = await createPersister();
+  const json = await persister.loadJson();
+  if (json !== undefined) store.setContent(JSON.parse(json) as Content);
 
   const storedVersion = store.getValue('schemaVersion') ?? SCHEMA_VERSION;
   if (storedVersion !== SCHEMA_VERSION) {
@@ -38,7 +40,7 @@ export async function openStore(
     if (!queuedSave) {
       queuedSave = runningSave.then(() => {
         queuedSave = undefined;
-        return persister.saveContent();
+        return persister.saveJson(JSON.stringify(store.getContent()));
       });
       runningSave = queuedSave.catch(onSaveError);
     }

@@ -1,6 +1,4 @@
 import crypto from 'node:crypto';
-import type { Content } from 'tinybase/store';
-
 import { openVault } from '@/features/master-password/vault';
 import { createCryptography, type CryptoModule } from '@/platform/cryptography';
 import type { Security } from '@/platform/security';
@@ -54,11 +52,9 @@ export function createMemoryPhone() {
   async function launch() {
     phone.remainingWriteCount = Infinity;
     const store = await openStore(
-      async (tinyBase) => ({
-        async loadContent() {
-          if (phone.database) tinyBase.setContent(JSON.parse(phone.database) as Content);
-        },
-        saveContent: () => writeOrFail(() => (phone.database = tinyBase.getJson())),
+      async () => ({
+        loadJson: async () => phone.database || undefined,
+        saveJson: (json) => writeOrFail(() => (phone.database = json)),
       }),
       () => {},
     );

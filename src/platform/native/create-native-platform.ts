@@ -24,7 +24,7 @@ export async function createNativePlatform(): Promise<Platform> {
   const core: CorePlatform = {
     engine: createNativeEngine(joinPath(fileSystem.directories.privateData, 'engine')),
     fileSystem,
-    createPersister: (store) => createSqlitePersister(store, getDatabaseDirectory()),
+    createPersister: () => createSqlitePersister(getDatabaseDirectory()),
     connectivity,
     lifecycle,
     runSystemDialog: createSystemDialogRunner(lifecycle),

@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Content, Store } from 'tinybase/store';
 
 import type { StorePersister } from '@/store/open-store';
 
@@ -7,10 +6,7 @@ import type { StorePersister } from '@/store/open-store';
  * Keeps the store as JSON in one row. TinyBase's own SQLite persister swallows errors, so a failed
  * load would look like an empty app and the next save would overwrite the user's data.
  */
-export async function createSqlitePersister(
-  store: Store,
-  directory: string,
-): Promise<StorePersister> {
+export async function createSqlitePersister(directory: string): Promise<StorePersister> {
   const database = await openDatabaseAsync('store.db', {}, directory);
   // secure_delete overwrites freed pages, so that a deleted credential leaves no ciphertext.
   await database.execAsync(`
@@ -18,12 +14,12 @@ export async function createSqlitePersister(
     CREATE TABLE IF NOT EXISTS store (id INTEGER PRIMARY KEY, json TEXT NOT NULL);
   `);
   return {
-    async loadContent() {
+    async loadJson() {
       const row = await database.getFirstAsync<{ json: string }>('SELECT json FROM store');
-      if (row) store.setContent(JSON.parse(row.json) as Content);
+      return row?.json;
     },
-    async saveContent() {
-      await database.runAsync('REPLACE INTO store (id, json) VALUES (1, ?)', store.getJson());
+    async saveJson(json) {
+      await database.runAsync('REPLACE INTO store (id, json) VALUES (1, ?)', json);
     },
   };
 }
