@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 
 import { readTree, SiteFixture, writeTree } from '../conformance/site-fixture';
+import { waitUntil } from '../engine/ftp/wait-until';
 import { startProftpd, startPureFtpd, startVsftpd } from './servers';
 
 const TREE = Object.fromEntries(
@@ -38,8 +39,8 @@ describe('when ProFTPD closes idle sessions', () => {
   test('a save after the timeout succeeds', async () => {
     site.writeServerTree({ 'index.html': 'old' });
     const hasTimedOut = async () =>
-      (await site.session.getLog()).some(({ text }) => text.startsWith('421'));
-    while (!(await hasTimedOut())) await new Promise((resolve) => setTimeout(resolve, 100));
+      (await site.session.getLog()).some(({ text }) => text.includes('closed the connection'));
+    await waitUntil(hasTimedOut);
 
     await site.uploadContent('index.html', 'new');
 

@@ -1,5 +1,6 @@
-import { DriverFixture, waitUntil } from './driver-fixture';
+import { DriverFixture } from './driver-fixture';
 import { FILE_CONTENT, type ScriptedClient } from './scripted-server';
+import { waitUntil } from './wait-until';
 
 const site = new DriverFixture();
 

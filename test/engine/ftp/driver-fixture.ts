@@ -120,7 +120,3 @@ export class DriverFixture {
       .join('\n');
   }
 }
-
-export async function waitUntil(isDone: () => boolean) {
-  while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 5));
-}

@@ -1,5 +1,6 @@
-import { DriverFixture, SHORT_TIMEOUT_MS, waitUntil } from './driver-fixture';
+import { DriverFixture, SHORT_TIMEOUT_MS } from './driver-fixture';
 import type { ScriptedClient } from './scripted-server';
+import { waitUntil } from './wait-until';
 
 const site = new DriverFixture();
 

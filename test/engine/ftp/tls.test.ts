@@ -1,7 +1,8 @@
 import { createCertificate } from '../../../dev/demo/certificate';
 import { startFtpServer } from '../../../dev/demo/ftp-server';
-import { DriverFixture, SHORT_TIMEOUT_MS, waitUntil } from './driver-fixture';
+import { DriverFixture, SHORT_TIMEOUT_MS } from './driver-fixture';
 import { FILE_CONTENT, type ScriptedClient } from './scripted-server';
+import { waitUntil } from './wait-until';
 
 const certificate = createCertificate();
 const otherCertificate = createCertificate('other.example');
