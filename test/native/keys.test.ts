@@ -77,6 +77,7 @@ test.each([
   ['Argon2d', convertToPutty(`${PUTTY_ENCRYPT} --ppk-param kdf=argon2d,passes=3`)],
   ['a Windows passphrase', `printf 'p\\344ssword' > passphrase; ${convertToPutty(PUTTY_ENCRYPT)}`],
   ['a BOM, CRLF and indentation', `${convertToPutty('')}; sed -i 's/.*/  &\\r/;1s/^/\ufeff/' key`],
+  ['trailing spaces', `${convertToPutty('')}; sed -i 's/$/  /' key`],
 ])('imports a PPK file with %s', async (_title, conversion) => {
   const { publicKey } = await importKey(createKey('ed25519', conversion), PASSPHRASE);
   expect(`${publicKey}\n`).toBe(fs.readFileSync(getPath('key.pub'), 'utf8'));

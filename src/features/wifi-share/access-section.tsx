@@ -28,7 +28,7 @@ export function AccessSection() {
   const abilities = isReadOnly ? 'view and download' : 'download, add, rename and delete';
   const isOpen = password?.kind === 'none';
   return (
-    <Section footer={isOpen ? undefined : `Guests can ${abilities} files. Any user name works.`}>
+    <Section footer={isOpen || isReadOnly ? undefined : `Guests can ${abilities} files.`}>
       <Card>
         <SwitchRow
           title="Read-only"

@@ -9,7 +9,7 @@ import { ShareIntroduction, StopNotice } from './stopped-content';
 import { useShareController } from './wifi-share-provider';
 
 const SWITCH_TEXTS = {
-  stopped: { title: 'Share Local Files', subtitle: 'With devices on this Wi-Fi' },
+  stopped: { title: 'Share Local Files', subtitle: 'Over this network' },
   starting: { title: 'Share Local Files', subtitle: 'Starting…' },
   running: { title: 'Sharing Local Files', subtitle: 'Stops when you leave the app' },
 };
