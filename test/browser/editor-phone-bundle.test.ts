@@ -12,7 +12,10 @@ const COLORS = { surface: '#FFFFFF', text: '#000000', orange: '#B8460B' };
 
 const launchOptions = getLaunchOptions();
 test.use({
-  launchOptions: { ...launchOptions, args: [...launchOptions.args, '--allow-file-access-from-files'] },
+  launchOptions: {
+    ...launchOptions,
+    args: [...launchOptions.args, '--allow-file-access-from-files'],
+  },
 });
 test.describe.configure({ mode: 'default' });
 test.beforeAll(async () => {
@@ -78,7 +81,9 @@ test('a command from the app reports its result as an event', async ({ page }) =
   await expect.poll(() => editor.events).toContainEqual({ type: 'replaced', replacementCount: 3 });
 });
 
-test('a web view that the system killed comes back with its edits and history', async ({ page }) => {
+test('a web view that the system killed comes back with its edits and history', async ({
+  page,
+}) => {
   const editor = await loadEditor(page);
   await typeAtLineEnd(page, '$price', '!');
   await expect.poll(() => editor.buffer.getContent().viewState?.head).toBe(22);

@@ -50,7 +50,10 @@ test('closing a tab with a draft asks first', async ({ app, page }) => {
   await expect(getCode(page)).toContainText('line 2!');
 });
 
-test('the symbol row inserts at the cursor and leaves the focus in the code', async ({ app, page }) => {
+test('the symbol row inserts at the cursor and leaves the focus in the code', async ({
+  app,
+  page,
+}) => {
   await typeAtLineEnd(page, 'line 2', '');
   for (const name of ['Insert tab', 'Insert <', 'Insert $']) await app.pressControl(name);
 

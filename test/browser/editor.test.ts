@@ -13,7 +13,10 @@ const LONG_TEXT = Array.from({ length: 300 }, (_, index) =>
   index % 10 === 0 ? `foo ${index + 1}\n` : `line ${index + 1}\n`,
 ).join('');
 
-test('acceptance 4: an uploaded edit is on the server and in Web Preview', async ({ app, page }) => {
+test('acceptance 4: an uploaded edit is on the server and in Web Preview', async ({
+  app,
+  page,
+}) => {
   const original = app.website.readText('index.html');
   await launchEditor(app, page, 'index.html');
   await typeAtLineEnd(page, '<h1>', '<p>Rye on Fridays</p>');
@@ -26,7 +29,10 @@ test('acceptance 4: an uploaded edit is on the server and in Web Preview', async
   );
 });
 
-test('acceptance 5: a change by another client brings the conflict prompt', async ({ app, page }) => {
+test('acceptance 5: a change by another client brings the conflict prompt', async ({
+  app,
+  page,
+}) => {
   await launchEditor(app, page, 'index.html');
   await typeAtLineEnd(page, '<h1>', 'mine');
   app.website.writeFile('index.html', 'theirs\n');
@@ -101,7 +107,10 @@ test.describe('find and replace', () => {
   });
 });
 
-test('an edit changes only its own bytes in a file with a BOM and mixed endings', async ({ app, page }) => {
+test('an edit changes only its own bytes in a file with a BOM and mixed endings', async ({
+  app,
+  page,
+}) => {
   app.website.writeFile('a.txt', '\ufeffone\r\ntwo\nthree\r\nfour\rfive');
   await launchEditor(app, page, 'a.txt');
   await typeAtLineEnd(page, 'two', '!');
@@ -173,7 +182,10 @@ test('Wrap lines keeps a long line within the view', async ({ app, page }) => {
   await expect.poll(async () => (await getCode(page).boundingBox()).width).toBeLessThan(390);
 });
 
-test('the cursor stays visible when the view shrinks, as it does for a keyboard', async ({ app, page }) => {
+test('the cursor stays visible when the view shrinks, as it does for a keyboard', async ({
+  app,
+  page,
+}) => {
   app.website.writeFile('a.txt', LONG_TEXT);
   await launchEditor(app, page, 'a.txt');
   await typeAtLineEnd(page, 'line 28', '!');

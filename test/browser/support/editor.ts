@@ -22,7 +22,10 @@ export async function launchEditor(app: PreviewApp, page: Page, name: string) {
 
 /** Types at the end of the first line that contains `lineText`. */
 export async function typeAtLineEnd(page: Page, lineText: string, text: string) {
-  await page.locator('.cm-line', { hasText: lineText }).first().click({ position: { x: 4, y: 8 } });
+  await page
+    .locator('.cm-line', { hasText: lineText })
+    .first()
+    .click({ position: { x: 4, y: 8 } });
   await page.keyboard.press('End');
   await page.keyboard.type(text);
 }
