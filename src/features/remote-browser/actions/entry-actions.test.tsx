@@ -38,13 +38,14 @@ test('a new folder appears in the list', async () => {
   expect(app.website.listNames('blog')).toEqual([]);
 });
 
-test('a new file is created empty', async () => {
+test('a new file is created empty and opens in the editor', async () => {
   const app = await browseSite();
 
   await runDirectoryAction('New file');
   await submitName('robots-2.txt', 'Create');
 
-  await waitFor(() => expect(app.website.readText('robots-2.txt')).toBe(''));
+  await findRow('Save & Upload');
+  expect(app.website.readText('robots-2.txt')).toBe('');
 });
 
 test('a new file does not replace one that the listing lacks', async () => {

@@ -4,7 +4,6 @@ import {
   Card,
   CheckIndicator,
   createStyles,
-  ErrorText,
   HEADER_FONT_SCALE,
   SCREEN_MARGIN,
   Text,
@@ -127,7 +126,9 @@ export function ModeEditor({ draft, isDirectory, onChange }: ModeEditorProps) {
             {describeMode(draft.mode, isDirectory)}
           </Text>
         ) : (
-          <ErrorText>{error}</ErrorText>
+          <Text role="alert" variant="metadata" color="danger" isCentered>
+            {error}
+          </Text>
         )}
       </View>
       <PermissionGrid mode={draft.mode} onChange={(mode) => onChange({ text: mode, mode })} />

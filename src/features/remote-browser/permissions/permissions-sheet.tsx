@@ -72,7 +72,6 @@ export function PermissionsSheet({ entries, onApply }: PermissionsSheetProps) {
         <Card>
           <SwitchRow
             title="Apply to everything inside"
-            subtitle="Folders and files get separate permissions."
             isOn={isRecursive}
             onChange={setIsRecursive}
           />

@@ -2,7 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pause from 'lucide-react-native/icons/pause';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRows } from '@/store';
@@ -18,10 +19,10 @@ import {
   Touchable,
 } from '@/ui';
 
-import { summarizeBatch } from '../queue/batch-summary';
+import { summarizeBatch, type BatchSummary } from '../queue/batch-summary';
 import { getTransferName, isActive } from '../queue/transfer';
 import { useTransferQueue } from '../transfers-context';
-import { formatRate } from './transfer-text';
+import { formatRate, formatTimeLeft } from './transfer-text';
 import { useTransfersSheet } from './transfers-sheet';
 
 const DIRECTIONS = {
@@ -30,11 +31,22 @@ const DIRECTIONS = {
   mixed: { icon: ArrowDownUp, verb: 'Transferring' },
 };
 
+/** A narrower bar leaves out the speed, to keep its title whole. */
+const MIN_WIDTH_FOR_SPEED = 340;
+
+function describeRate({ bytesPerSecond, secondsLeft }: BatchSummary, isNarrow: boolean): string {
+  return isNarrow && secondsLeft !== null
+    ? formatTimeLeft(secondsLeft)
+    : formatRate(bytesPerSecond, secondsLeft);
+}
+
 function BatchCard({ batch }: { batch: Transfer[] }) {
   const styles = useStyles();
   const queue = useTransferQueue();
   const showSheet = useTransfersSheet();
   const pauseReason = useStore(queue.status, (status) => status.pauseReason);
+  const { fontScale } = useWindowDimensions();
+  const [isNarrow, setIsNarrow] = useState(false);
   const summary = summarizeBatch(batch, useStore(queue.progress));
 
   const isPaused = pauseReason !== null;
@@ -44,16 +56,16 @@ function BatchCard({ batch }: { batch: Transfer[] }) {
       ? getTransferName(batch[0])
       : `${summary.position} of ${summary.transferCount}`;
   const title = isPaused ? 'Transfers paused' : `${verb} ${subject}`;
-  const detail =
-    pauseReason === 'offline'
-      ? 'No network'
-      : formatRate(summary.bytesPerSecond, summary.secondsLeft);
+  const detail = pauseReason === 'offline' ? 'No network' : describeRate(summary, isNarrow);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_FONT_SCALE };
   return (
     <Touchable
       label="Show transfers"
       accessibilityHint={title}
       onPress={showSheet}
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_FOR_SPEED * fontScale)
+      }
       style={styles.card}
     >
       <Tile icon={isPaused ? Pause : icon} color={isPaused ? 'warning' : 'accent'} />
@@ -82,6 +94,7 @@ export function TransferBar() {
 const useStyles = createStyles((colors) => ({
   card: {
     minHeight: 58,
+    margin: 12,
     paddingHorizontal: 12,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -57,6 +57,7 @@ function TransferDetails({ transfer, onClose }: { transfer: Transfer; onClose: (
   const showLog = useConnectionLog();
   const { bookmarkId, error } = transfer;
   const isFailed = transfer.state === 'failed';
+  const isPartial = error?.code === 'partial_failure';
   const serverReply = isFailed ? error?.serverReply : transfer.warning?.serverReply;
 
   function retryTransfer() {
@@ -81,8 +82,8 @@ function TransferDetails({ transfer, onClose }: { transfer: Transfer; onClose: (
           message={describeWarning(transfer)}
         />
       )}
-      {serverReply ? <ServerReply>{serverReply}</ServerReply> : null}
-      {error?.code === 'partial_failure' && <FailureList transfer={transfer} />}
+      {isPartial && <FailureList transfer={transfer} />}
+      {!isPartial && !!serverReply && <ServerReply>{serverReply}</ServerReply>}
       <View style={styles.buttons}>
         {isFailed && <Button label="Retry" onPress={retryTransfer} />}
         {bookmarkId !== null && (

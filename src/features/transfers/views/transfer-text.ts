@@ -13,11 +13,15 @@ function formatDuration(seconds: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
+export function formatTimeLeft(seconds: number): string {
+  return `${formatDuration(seconds)} left`;
+}
+
 /** Returns "4.2 MB/s · 8 s left", or as much of it as is known. */
 export function formatRate(bytesPerSecond: number | null, secondsLeft: number | null): string {
   if (bytesPerSecond === null) return '';
   const speed = `${formatByteCount(bytesPerSecond)}/s`;
-  return secondsLeft === null ? speed : `${speed}${SEPARATOR}${formatDuration(secondsLeft)} left`;
+  return secondsLeft === null ? speed : speed + SEPARATOR + formatTimeLeft(secondsLeft);
 }
 
 /** Returns "302 of 420 KB" or "302 KB of 4.2 MB". */

@@ -82,7 +82,7 @@ function TransfersSheet() {
     .filter(({ state }) => state === 'done' || state === 'cancelled')
     .sort((first, second) => (second.finishedAt ?? 0) - (first.finishedAt ?? 0));
   const items = [
-    ...createSection('Running', active, {
+    ...createSection(running.length > 0 ? 'Running' : 'Waiting', active, {
       label: 'Cancel all',
       onPress: () => queue.cancelTransfers(getIds(active)),
     }),
