@@ -34,7 +34,7 @@ async function pickSite({ dialogs, navigator }: ActionContext, bookmarks: Bookma
             key={bookmark.id}
             hasChevron
             title={bookmark.name}
-            subtitle={formatAddress(bookmark)}
+            subtitle={formatAddress(bookmark.host, bookmark.port)}
             onPress={() => close(bookmark)}
           />
         ))}

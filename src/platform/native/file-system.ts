@@ -8,8 +8,8 @@ import { convertPathToUri } from './file-uri';
 
 /** On iOS the Files app shows Documents, so private data lives in Application Support. */
 function getPrivateRoot(): string {
-  const { ApplicationSupportDir, DocumentDir } = BlobUtil.fs.dirs;
-  return Platform.OS === 'ios' ? ApplicationSupportDir : DocumentDir;
+  const { LibraryDir, DocumentDir } = BlobUtil.fs.dirs;
+  return Platform.OS === 'ios' ? joinPath(LibraryDir, 'Application Support') : DocumentDir;
 }
 
 /** Backed up, unlike `privateData`: bookmarks survive a restore. */
