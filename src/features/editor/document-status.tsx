@@ -14,13 +14,13 @@ interface DocumentStatus {
 }
 
 export function useDocumentStatus(row: DocumentRow): DocumentStatus {
-  const { upload } = useDocumentState(row.id);
+  const { upload, isAwaitingAnswer } = useDocumentState(row.id);
   const isUnsent = useStoreValue((context) => hasUnsentEdits(context, row));
   const hasTarget = useStoreValue((context) => getRemoteTarget(context, row) !== null);
   const siteName = useStoreValue(
     ({ store }) => store.getRow(bookmarksTable, row.bookmarkId ?? '')?.name,
   );
-  if (upload === 'running') return { label: 'Uploading…', color: 'accent' };
+  if (upload === 'running' && !isAwaitingAnswer) return { label: 'Uploading…', color: 'accent' };
   if (isUnsent) return { label: hasTarget ? 'Not uploaded' : 'Not saved', color: 'warning' };
   if (upload === 'confirmed') return { label: 'Uploaded', color: 'success' };
   return { label: siteName ?? 'Local Files', color: null };

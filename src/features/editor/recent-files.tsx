@@ -22,7 +22,7 @@ import {
 } from '@/ui';
 
 import { StatusLine, useDocumentStatus } from './document-status';
-import { getFileReference, hasUnsentEdits } from './documents/document-rows';
+import { getFileReference, hasEditorOnlyEdits, hasUnsentEdits } from './documents/document-rows';
 import { deleteDocument } from './documents/tabs';
 import { confirmDiscard } from './sheets/questions';
 import { useEditor } from './use-editor';
@@ -38,7 +38,7 @@ function RecentFile({ row }: { row: DocumentRow }) {
   const status = useDocumentStatus(row);
   const name = getBaseName(row.path);
   const openFile = () => navigator.openEditor(getFileReference(row));
-  const hasEdits = row.bookmarkId === null ? row.hasDraft : hasUnsentEdits(context, row);
+  const hasEdits = hasEditorOnlyEdits(context, row);
 
   async function removeFile() {
     if (!hasEdits || (await confirmDiscard(dialogs, name))) await deleteDocument(context, row.id);

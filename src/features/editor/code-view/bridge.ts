@@ -63,7 +63,7 @@ export type CodeViewEvent =
   | { type: 'shortcut'; shortcut: Shortcut };
 
 export type CodeViewCommand =
-  | { type: 'undo' | 'redo' | 'indent' | 'focus' | 'blur' }
+  | { type: 'undo' | 'redo' | 'indent' | 'blur' }
   | { type: 'findNext' | 'findPrevious' | 'replaceNext' | 'replaceAll' }
   | { type: 'insertText'; text: string }
   | { type: 'goToLine'; lineNumber: number }
@@ -72,6 +72,8 @@ export type CodeViewCommand =
 export interface CodeViewHandle {
   /** Undefined on a phone until the web view has loaded. */
   runCommand?: (command: CodeViewCommand) => void;
+  /** The web view's own method. Focusing an element inside it does not take the app's focus. */
+  requestFocus?: () => void;
 }
 
 export interface CodeViewAppearance {

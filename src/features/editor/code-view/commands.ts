@@ -52,8 +52,6 @@ const PLAIN_COMMANDS = { undo, redo, findNext, findPrevious, replaceNext };
 
 export function runCommand(view: EditorView, command: CodeViewCommand, sendEvent: SendEvent): void {
   switch (command.type) {
-    case 'focus':
-      return view.focus();
     case 'blur':
       return view.contentDOM.blur();
     case 'indent':

@@ -34,6 +34,11 @@ export function hasUnsentEdits(context: EditorContext, row: DocumentRow): boolea
   return row.savedHash !== row.baseHash && getRemoteTarget(context, row) !== null;
 }
 
+/** True when only the editor has some edits. A local file holds its own saved edits. */
+export function hasEditorOnlyEdits(context: EditorContext, row: DocumentRow): boolean {
+  return row.bookmarkId === null ? row.hasDraft : hasUnsentEdits(context, row);
+}
+
 export function getEncodingChoice(context: EditorContext, row: DocumentRow): EncodingChoice {
   const target = getRemoteTarget(context, row);
   const bookmark = target && context.store.getRow(bookmarksTable, target.bookmarkId);

@@ -32,6 +32,8 @@ export interface DocumentState {
   loadError?: unknown;
   draftError?: unknown;
   upload?: 'running' | 'failed' | 'confirmed';
+  /** True while a running upload waits for the user's answer to a conflict. */
+  isAwaitingAnswer?: boolean;
 }
 
 /** The first parameter of every document operation. */

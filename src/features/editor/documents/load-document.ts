@@ -2,7 +2,7 @@ import { documentsTable, type DocumentRow } from '@/store/schema/editor';
 
 import { EditorError } from '../editor-error';
 import { closeBuffer, openBuffer, replaceContent } from './buffers';
-import { hasUnsentEdits, setBase } from './document-rows';
+import { hasEditorOnlyEdits, setBase } from './document-rows';
 import {
   getDocument,
   getDocumentDirectory,
@@ -14,18 +14,13 @@ import {
 import { fetchLocalContent, fetchRemoteContent, type FetchedContent } from './fetch-content';
 import { loadDraft } from './text-buffer';
 
-/** A local file holds its own saved edits, so only its draft can be lost by reading it again. */
-function hasEditsToKeep(context: EditorContext, row: DocumentRow): boolean {
-  return row.bookmarkId === null ? row.hasDraft : hasUnsentEdits(context, row);
-}
-
 /** Opens the working copy when it has edits. The journal is read, since the row may lag behind. */
 async function openEditedCopy(context: EditorContext, id: string): Promise<void> {
   const row = getDocument(context, id);
   if (row.savedHash === null || getDocumentState(context, id).buffer) return;
   const directory = getDocumentDirectory(context, id);
   const draft = await loadDraft(context.fileSystem, directory, row.savedHash);
-  if (draft || hasEditsToKeep(context, row)) await openBuffer(context, id);
+  if (draft || hasEditorOnlyEdits(context, row)) await openBuffer(context, id);
 }
 
 async function fetchSource(context: EditorContext, row: DocumentRow): Promise<FetchedContent> {
@@ -53,7 +48,7 @@ async function adoptContent(
 ) {
   const row = getDocument(context, fetchedRow.id);
   // The user may have typed, saved or uploaded while the content was on its way.
-  if (hasEditsToKeep(context, row) || row.savedHash !== fetchedRow.savedHash) return;
+  if (hasEditorOnlyEdits(context, row) || row.savedHash !== fetchedRow.savedHash) return;
   const isShown = getDocumentState(context, row.id).buffer && row.savedHash === content.hash;
   if (!isShown) await closeBuffer(context, row.id);
   context.store.runTransaction(() => {
@@ -81,7 +76,7 @@ export async function loadDocument(context: EditorContext, id: string): Promise<
     await context.contents.runOperation(async () => {
       await runDocumentTask(context, id, () => openEditedCopy(context, id));
       const row = getDocument(context, id);
-      if (hasEditsToKeep(context, row)) return;
+      if (hasEditorOnlyEdits(context, row)) return;
       const content = await fetchSource(context, row);
       await runDocumentTask(context, id, () => adoptContent(context, row, content));
     });

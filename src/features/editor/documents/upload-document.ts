@@ -88,7 +88,9 @@ async function uploadSavedContent(
     }
 
     const conflict = await describeConflict(context, sides, 'server', target.path);
+    updateDocumentState(context, id, { isAwaitingAnswer: true });
     const choice = await context.askAboutConflict(conflict);
+    updateDocumentState(context, id, { isAwaitingAnswer: false });
     if (choice === undefined) return { outcome: 'cancelled' };
     // The editor accepts input until the question appears.
     const saveResult = await saveDocument(context, id);

@@ -1,10 +1,11 @@
 import { getBaseName } from '@engine';
 import type { DOMProps } from 'expo/dom';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useVaultState } from '@/features/master-password';
 import { useSetting } from '@/store';
 import { wordWrapSetting } from '@/store/schema/editor';
 import { fontSizeSetting } from '@/store/schema/settings';
@@ -67,6 +68,12 @@ export function CodePane({ bufferId, search, link, onShortcut }: CodePaneProps) 
     useShallow((states) => Object.values(states).flatMap((state) => state?.buffer?.id ?? [])),
   );
   const { handleRef } = link;
+  const { isLocked } = useVaultState();
+
+  // The editor stays mounted behind the lock screen, where it must take no keys.
+  useEffect(() => {
+    if (isLocked) link.runCommand({ type: 'blur' });
+  }, [isLocked, link]);
 
   /** Android cannot reload a web view whose renderer has ended. The new one loads the buffer. */
   function replaceWebView() {

@@ -13,7 +13,7 @@ import { useSetting } from '@/store';
 import { wordWrapSetting, type DocumentRow } from '@/store/schema/editor';
 import { Button, FileSummary, IconButton, useDialogs } from '@/ui';
 
-import { getRemoteTarget, hasUnsentEdits } from '../documents/document-rows';
+import { getRemoteTarget, hasEditorOnlyEdits, hasUnsentEdits } from '../documents/document-rows';
 import { getEncodingName } from '../encoding-names';
 import { useEarlierVersions } from '../public-hooks';
 import { useDocumentState, useEditor } from '../use-editor';
@@ -32,7 +32,7 @@ export function HeaderActions({ row, actions, onGoToLine }: HeaderActionsProps) 
   const context = useEditor();
   const dialogs = useDialogs();
   const versions = useEarlierVersions();
-  const { buffer, upload } = useDocumentState(row.id);
+  const { buffer, upload, isAwaitingAnswer } = useDocumentState(row.id);
   const [isWrapped, setIsWrapped] = useSetting(wordWrapSetting);
   const { width } = useWindowDimensions();
   if (!buffer) return null;
@@ -73,7 +73,7 @@ export function HeaderActions({ row, actions, onGoToLine }: HeaderActionsProps) 
           value: `${versions.getVersionCount(target.bookmarkId, target.path)}`,
           onPress: () => versions.showVersions(target.bookmarkId, target.path),
         },
-        (row.bookmarkId === null ? row.hasDraft : isUnsent) && {
+        hasEditorOnlyEdits(context, row) && {
           label: 'Discard edits',
           icon: Trash,
           isDestructive: true,
@@ -91,7 +91,7 @@ export function HeaderActions({ row, actions, onGoToLine }: HeaderActionsProps) 
           isCompact
           label="Save & Upload"
           icon={width >= MIN_ICON_WINDOW_WIDTH ? CloudUpload : undefined}
-          isBusy={upload === 'running'}
+          isBusy={upload === 'running' && !isAwaitingAnswer}
           isDisabled={!isUnsent && upload !== 'running'}
           onPress={() => void actions.uploadEdits(row.id)}
         />

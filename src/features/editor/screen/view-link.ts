@@ -8,6 +8,8 @@ import type {
   SearchResult,
 } from '../code-view/bridge';
 
+const FOCUSING_COMMANDS: CodeViewCommand['type'][] = ['goToLine', 'indent', 'insertText'];
+
 interface ViewStatus {
   cursor: CursorStatus | null;
   searchResult: SearchResult | null;
@@ -34,7 +36,11 @@ export function createViewLink(): ViewLink {
   return {
     handleRef,
     status,
-    runCommand: (command) => handleRef.current?.runCommand?.(command),
+    runCommand(command) {
+      const needsFocus = FOCUSING_COMMANDS.includes(command.type);
+      if (needsFocus && !status.getState().cursor?.hasFocus) handleRef.current?.requestFocus?.();
+      handleRef.current?.runCommand?.(command);
+    },
     releaseHandle() {
       handleRef.current = null;
     },

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { formatDate, radii, Text, type ButtonVariant, type Dialogs } from '@/ui';
+import { formatDate, formatTime, radii, Text, type ButtonVariant, type Dialogs } from '@/ui';
 
 import type { Conflict, ConflictChoice } from '../documents/conflict';
 import { isCopyKeptOnDevice } from '../documents/save-copy';
@@ -14,10 +14,18 @@ function getTitle({ location, change }: Conflict): string {
   return change === 'deleted' ? `This file was deleted ${place}` : `This file changed ${place}`;
 }
 
+function formatSaveTime(time: number): string {
+  const isToday = new Date(time).toDateString() === new Date().toDateString();
+  if (isToday) return `at ${formatTime(time)}`;
+  return formatDate(time)
+    .replace(/^Yesterday,/, 'yesterday at')
+    .replace(/^\d/, 'on $&');
+}
+
 function getMessage({ fileName, change, modifiedAt, diff, isDiffFromBase }: Conflict): string {
   if (change === 'deleted') return `Someone deleted or moved ${fileName} after you opened it.`;
-  const time = modifiedAt === null ? '' : ` (${formatDate(modifiedAt)})`;
-  const event = `Someone saved ${fileName} after you opened it${time}.`;
+  const time = modifiedAt === null ? '' : ` ${formatSaveTime(modifiedAt)},`;
+  const event = `Someone saved ${fileName}${time} after you opened it.`;
   if (change === 'touched') return `${event} They didn't change its content.`;
   if (!diff) return `${event} Their version can't be shown as text.`;
   if (isDiffFromBase) return `${event} This is what they changed.`;

@@ -1,4 +1,4 @@
-import { joinPath } from '@engine';
+import { getParentPath, joinPath } from '@engine';
 
 import type { FileSystem } from '@/platform';
 import type { AppStore } from '@/store';
@@ -27,8 +27,7 @@ export function createContentStore(fileSystem: FileSystem, store: AppStore): Con
   let collection: Promise<unknown> = Promise.resolve();
 
   async function addFile(writeFile: (path: string) => Promise<void>) {
-    const temporaryDirectory = await fileSystem.createTemporaryPath('');
-    const temporaryPath = joinPath(temporaryDirectory, 'content');
+    const temporaryPath = await fileSystem.createTemporaryPath('content');
     try {
       await writeFile(temporaryPath);
       const hash = await fileSystem.hashFile(temporaryPath);
@@ -36,7 +35,7 @@ export function createContentStore(fileSystem: FileSystem, store: AppStore): Con
       await fileSystem.renamePath(temporaryPath, getPath(hash));
       return hash;
     } finally {
-      await fileSystem.removePath(temporaryDirectory);
+      await fileSystem.removePath(getParentPath(temporaryPath));
     }
   }
 
