@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 
 const lightColors = {
   background: '#F4F5F7',
@@ -84,8 +85,17 @@ export function getTint(color: string, opacity = 0.13): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getTheme);
 }
 
 /** Returns a hook that selects the style sheet of the current color scheme. */
