@@ -132,7 +132,7 @@ export function MasterPasswordSection() {
             onChange={(isOn) => (isOn ? enableBiometrics(biometrics.name) : disableBiometrics())}
           />
         )}
-        <Row icon={Lock} title="Lock now" onPress={() => vault.lock()} />
+        <Row icon={Lock} title="Lock now" onPress={() => vault.lock({ isManual: true })} />
         <Row
           icon={LockOpen}
           title="Remove master password"

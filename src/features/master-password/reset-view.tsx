@@ -2,9 +2,22 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ErrorText, Row, StateView } from '@/ui';
+import { Card, ErrorText, SCREEN_MARGIN, StateView, Text } from '@/ui';
 
 import { useVault } from './vault-context';
+
+const OUTCOMES = [
+  {
+    title: 'Deleted',
+    color: 'danger',
+    text: 'Saved passwords and private keys, cached listings, copies of server files and their earlier versions.',
+  },
+  {
+    title: 'Kept',
+    color: 'success',
+    text: "Your sites, Local Files, and edits that aren't uploaded yet.",
+  },
+] as const;
 
 /** Explains and confirms the reset. It is not a sheet, because sheets are hidden while locked. */
 export function ResetView({ onCancel }: { onCancel: () => void }) {
@@ -34,14 +47,14 @@ export function ResetView({ onCancel }: { onCancel: () => void }) {
     >
       <View style={styles.details}>
         <Card>
-          <Row
-            title="Deleted"
-            subtitle="Saved passwords and private keys, cached listings, copies of server files and their earlier versions."
-          />
-          <Row
-            title="Kept"
-            subtitle="Your sites, Local Files, and edits that aren't uploaded yet."
-          />
+          {OUTCOMES.map(({ title, color, text }) => (
+            <View key={title} style={styles.outcome}>
+              <Text variant="label" color={color}>
+                {title}
+              </Text>
+              <Text>{text}</Text>
+            </View>
+          ))}
         </Card>
         {status === 'failed' && <ErrorText>{"The reset didn't finish. Try again."}</ErrorText>}
       </View>
@@ -49,4 +62,7 @@ export function ResetView({ onCancel }: { onCancel: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { width: '100%', maxWidth: 400, gap: 8 } });
+const styles = StyleSheet.create({
+  details: { width: '100%', maxWidth: 400, gap: 8 },
+  outcome: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, gap: 4 },
+});

@@ -28,7 +28,7 @@ function useOnceWhenActive(isEnabled: boolean, onActive: () => void) {
 
 export function UnlockForm({ onForgotPassword }: { onForgotPassword: () => void }) {
   const vault = useVault();
-  const { hasBiometricKey } = useVaultState();
+  const { hasBiometricKey, isManualLock } = useVaultState();
   const biometrics = useBiometrics();
   const [password, setPassword] = useState('');
   const [status, setStatus] = useState<'idle' | 'checking' | 'refused'>('idle');
@@ -60,7 +60,7 @@ export function UnlockForm({ onForgotPassword }: { onForgotPassword: () => void 
   }
 
   const canUseBiometrics = hasBiometricKey && biometrics !== undefined;
-  useOnceWhenActive(canUseBiometrics, () => void unlockWithBiometrics());
+  useOnceWhenActive(canUseBiometrics && !isManualLock, () => void unlockWithBiometrics());
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -15,6 +15,8 @@ export interface Credential {
 
 export interface VaultState {
   isLocked: boolean;
+  /** True when the user locked the vault, and so does not expect an unlock prompt at once. */
+  isManualLock: boolean;
   hasPassword: boolean;
   hasBiometricKey: boolean;
   failedAttempts: number;
@@ -30,7 +32,7 @@ export interface Vault {
   /** Resolves with the `ciphertext` for a row of `credentialsTable`. Rejects while locked. */
   encryptCredential(credential: Credential): Promise<string>;
   /** Does nothing when no password is set. */
-  lock(): void;
+  lock(options?: { isManual: boolean }): void;
   unlockWithPassword(password: string): Promise<boolean>;
   /** Rejects without a match. Resolves with false when the keychain has invalidated the key. */
   unlockWithBiometrics(): Promise<boolean>;

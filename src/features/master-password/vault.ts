@@ -63,12 +63,14 @@ export async function openVault(dependencies: VaultDependencies): Promise<Vault>
   const runExclusively = pLimit(1);
   let record = await loadRecord(dependencies);
   let dataKey = getUnprotectedKey(record);
+  let isManualLock = false;
 
   function getState(): VaultState {
     const protection = record.protection.kind === 'password' ? record.protection : null;
     const lockUntil = protection?.lockUntil ?? null;
     return {
       isLocked: dataKey === null,
+      isManualLock,
       hasPassword: protection !== null,
       hasBiometricKey: protection?.hasBiometricKey ?? false,
       failedAttempts: protection?.failedAttempts ?? 0,
@@ -142,11 +144,12 @@ export async function openVault(dependencies: VaultDependencies): Promise<Vault>
       const plaintext = new TextEncoder().encode(JSON.stringify(credential));
       return await cryptography.encryptBytes(copyDataKey(), plaintext);
     },
-    lock() {
+    lock(options) {
       if (record.protection.kind === 'none' || !dataKey) return;
       dataKey.fill(0);
       dataKey = null;
-      state.setState({ isLocked: true });
+      isManualLock = options?.isManual ?? false;
+      state.setState(getState());
     },
     unlockWithPassword: (password) =>
       runWithPassword(password, (key) => {

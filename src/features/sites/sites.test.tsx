@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import { router } from 'expo-router';
 
 import { createApp, openSite, pressControl, typeText } from '../../../test/support/render-app';
 import { chooseSiteAction, fillFields, saveSite } from '../../../test/support/site-actions';
@@ -78,7 +77,10 @@ test('saving an invalid form shows each error', async () => {
 
 test.each([
   ['Cancel', () => pressControl('Cancel')],
-  ['the system back action', () => act(async () => router.back())],
+  [
+    'the system back action',
+    () => act(async () => jest.requireActual('expo-router').router.back()),
+  ],
 ])('%s keeps typed text until the user discards it', async (_name, leaveScreen) => {
   await launchApp();
   await pressControl('Add site');

@@ -127,7 +127,7 @@ export function SiteEditorScreen({ bookmarkId }: { bookmarkId?: string }) {
   }
 
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <Header
         title={bookmarkId ? 'Edit site' : 'New site'}
         left={<TextButton label="Cancel" onPress={() => navigator.goBack()} />}
@@ -144,10 +144,7 @@ export function SiteEditorScreen({ bookmarkId }: { bookmarkId?: string }) {
         <NameCard {...controller} />
         <ServerSection {...controller} />
         <LoginSection {...controller} />
-        <Section
-          title="Website"
-          footer="The web root is the address of the start path, for previews."
-        >
+        <Section title="Website">
           <Card>
             <FieldRow
               label="Start path"
@@ -156,7 +153,7 @@ export function SiteEditorScreen({ bookmarkId }: { bookmarkId?: string }) {
             />
             <FieldRow
               label="Web root"
-              placeholder="https://example.com"
+              placeholder="URL of the start path"
               keyboardType="url"
               {...getInputProps('webRootUrl')}
             />
