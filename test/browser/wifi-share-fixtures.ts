@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createNodeEngine } from '../../dev/node-engine';
 import { expect, test as appTest } from './support/fixtures';
 
-export const PASSWORD = 'k7m4-x9qp';
+const PASSWORD = 'k7m4-x9qp';
 export const verifyPassword = async (password) => password === PASSWORD;
 
 const SAMPLE_FILE_SIZES = {

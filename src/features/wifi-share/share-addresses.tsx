@@ -36,7 +36,11 @@ export function ShareAddresses({ httpUrl, ftpUrl }: { httpUrl: string; ftpUrl: s
       </View>
       <AddressRow caption="In a web browser" label="Copy web address" url={httpUrl} />
       <Separator inset={SCREEN_MARGIN} />
-      <AddressRow caption="In an FTP client, with any user name" label="Copy FTP address" url={ftpUrl} />
+      <AddressRow
+        caption="In an FTP client, with any user name"
+        label="Copy FTP address"
+        url={ftpUrl}
+      />
     </>
   );
 }

@@ -60,7 +60,6 @@ export class ShareController {
   }));
 
   private server?: ShareServer;
-  private address?: string;
   private lastTask: Promise<unknown> = Promise.resolve();
   private isNotificationPending = false;
 
@@ -72,7 +71,9 @@ export class ShareController {
     const unsubscribeLifecycle = lifecycle.subscribe(({ appState }) => {
       if (appState === 'background') void this.stopSharing('background');
     });
-    const unsubscribeConnectivity = connectivity.subscribe(() => void this.checkNetwork());
+    const unsubscribeConnectivity = connectivity.subscribe(
+      () => void this.stopSharing('network_change'),
+    );
     return () => {
       unsubscribeLifecycle();
       unsubscribeConnectivity();
@@ -183,7 +184,6 @@ export class ShareController {
     const { engine, library } = this.dependencies;
     const address = await this.getWifiAddress();
     if (address === undefined) return { phase: 'stopped', reason: 'no_address' };
-    this.address = address;
     this.server = await engine.startShareServer({
       ...(await this.getAccess()),
       rootDirectory: library.getAbsolutePath(''),
@@ -198,15 +198,6 @@ export class ShareController {
       httpUrl: `http://${address}:${this.server.httpPort}`,
       ftpUrl: `ftp://${address}:${this.server.ftpPort}`,
     };
-  }
-
-  private async checkNetwork(): Promise<void> {
-    if (!this.dependencies.connectivity.getState().isWifi)
-      return this.stopSharing('network_change');
-    const hasAddressChanged = await this.enqueueTask(async () => {
-      return this.server !== undefined && (await this.getWifiAddress()) !== this.address;
-    }).catch(() => true);
-    if (hasAddressChanged) await this.stopSharing('network_change');
   }
 
   private scheduleChangeNotification(): void {
