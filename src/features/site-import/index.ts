@@ -1,3 +1,1 @@
-export function useSiteImport(): { importSites: () => void; exportSites: () => void } {
-  return { importSites() {}, exportSites() {} };
-}
+export { useSiteImport } from './use-site-import';
