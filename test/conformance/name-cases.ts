@@ -77,6 +77,12 @@ export function describeNames(site: SiteFixture, features: ServerFeatures) {
   });
 
   describe('names', () => {
+    test('a new name is stored composed', async () => {
+      await site.uploadContent('café.txt'.normalize('NFD'), '');
+
+      expect(fs.readdirSync(site.serverDirectory)).toEqual(['café.txt'.normalize('NFC')]);
+    });
+
     test('an existing decomposed name is replaced, not duplicated', async () => {
       const name = 'café.txt'.normalize('NFD');
       site.writeServerTree({ [name]: 'old' });
