@@ -1,7 +1,7 @@
 // Turns the user's requests into queue rows, with every name collision settled first.
 
 import { getBaseName, getParentPath, isWithinDirectory, joinPath, type RemoteEntry } from '@engine';
-import { convertToLocalPath } from '@engine/session/remote-names';
+import { convertToLocalName } from '@engine/session/name-codec';
 
 import type { promptCollisions } from '@/features/file-list';
 import { getCollisionKey } from '@/features/local-library';
@@ -133,7 +133,7 @@ export function createTransferPlanner(dependencies: PlannerDependencies): Transf
         ? await (await connections.getSession(bookmarkId)).getEntry(entry.path)
         : entry;
     return {
-      name: convertToLocalPath(entry.name),
+      name: convertToLocalName(entry.name),
       remotePath: entry.path,
       isDirectory: target?.type === 'dir',
       bytesTotal: target?.type === 'file' ? target.size : null,

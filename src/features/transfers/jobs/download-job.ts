@@ -5,7 +5,7 @@ import {
   type EntryFailure,
   type RemoteEntry,
 } from '@engine';
-import { convertToLocalPath } from '@engine/session/remote-names';
+import { convertToLocalName } from '@engine/session/name-codec';
 
 import { getTransferOptions, throwIfAborted, type SiteJob } from './job';
 import { saveDirectory, saveFile } from './save-download';
@@ -61,7 +61,7 @@ async function downloadFailedEntries(job: SiteJob): Promise<EntryFailure[]> {
       filesTotal: transfer.failureCount,
     });
     const relativePath = path.slice(transfer.remotePath.length);
-    const stagingPath = job.workDirectory.stagingPath + convertToLocalPath(relativePath);
+    const stagingPath = job.workDirectory.stagingPath + convertToLocalName(relativePath);
     const entryFailures = await collectFailures(path, async () => {
       const { type } = await getExistingEntry(job, path);
       await job.fileSystem.createDirectory(getParentPath(stagingPath));
