@@ -3,6 +3,7 @@ import fs from 'node:fs';
 
 import { versionsTable } from '@/store/schema/editor';
 
+import { matchRequest } from '../../../../test/support/controlled-server';
 import { createEditorHarness } from '../../../../test/support/editor-harness';
 import { uploadDocument } from './upload-document';
 
@@ -57,7 +58,7 @@ test('files of the same name have separate working copies', async () => {
 });
 
 test('the edit counts as uploaded only when the server confirms', async () => {
-  const hold = editor.server.holdRequests((operation) => /rename/i.test(operation.name));
+  const hold = editor.server.holdRequests(matchRequest('EXTENDED'));
   const upload = uploadEdits();
   await hold.waitUntilHeld();
   expect(document.isUnsent()).toBe(true);
@@ -68,7 +69,7 @@ test('the edit counts as uploaded only when the server confirms', async () => {
 });
 
 test('text typed during an upload stays as a draft', async () => {
-  const hold = editor.server.holdRequests((operation) => /rename/i.test(operation.name));
+  const hold = editor.server.holdRequests(matchRequest('EXTENDED'));
   const upload = uploadEdits();
   await hold.waitUntilHeld();
   document.replaceText('two', 'TWO');
