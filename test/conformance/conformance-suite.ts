@@ -13,6 +13,8 @@ export interface ServerFeatures {
   canChangeMode: boolean;
   /** The server passes names through as bytes, whether or not they are UTF-8. */
   canUseLegacyNames: boolean;
+  /** False when the server would rename a link's target, so that the engine refuses. */
+  canRenameLinks: boolean;
   /** Names that the server can list, read and delete, but not create. */
   refusedFileNames: string[];
   refusedDirectoryNames: string[];
@@ -27,6 +29,7 @@ const DEFAULT_FEATURES: ServerFeatures = {
   hasPassword: true,
   canChangeMode: true,
   canUseLegacyNames: true,
+  canRenameLinks: true,
   refusedFileNames: [],
   refusedDirectoryNames: [],
 };
@@ -39,7 +42,7 @@ export function describeConformance(target: ConformanceTarget) {
     describeListings(site);
     describeTransfers(site);
     describeNames(site, features);
-    describeEntryChanges(site);
+    describeEntryChanges(site, features);
     describeTrees(site);
     if (features.canChangeMode) describeModeChanges(site);
     if (features.canUseLegacyNames) describeLegacyNames(site);

@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 
+import type { ServerFeatures } from './conformance-suite';
 import type { SiteFixture } from './site-fixture';
 
-export function describeEntryChanges(site: SiteFixture) {
+export function describeEntryChanges(site: SiteFixture, features: ServerFeatures) {
   function renameEntry(sourceName: string, targetName: string, canReplace = false) {
     const [sourcePath, targetPath] = [sourceName, targetName].map((name) =>
       site.getRemotePath(name),
@@ -43,15 +44,28 @@ export function describeEntryChanges(site: SiteFixture) {
       expect(site.readServerTree()).toEqual({ 'new/index.html': 'page' });
     });
 
-    test('renames a link and not its target', async () => {
-      site.writeServerTree({ 'release/index.html': 'page' });
-      site.createServerLink('current', 'release');
+    if (features.canRenameLinks) {
+      test('renames a link and not its target', async () => {
+        site.writeServerTree({ 'release/index.html': 'page' });
+        site.createServerLink('current', 'release');
 
-      await renameEntry('current', 'previous');
+        await renameEntry('current', 'previous');
 
-      expect(fs.readdirSync(site.serverDirectory).sort()).toEqual(['previous', 'release']);
-      expect(fs.readlinkSync(site.getServerPath('previous'))).toBe('release');
-    });
+        expect(fs.readdirSync(site.serverDirectory).sort()).toEqual(['previous', 'release']);
+        expect(fs.readlinkSync(site.getServerPath('previous'))).toBe('release');
+      });
+    } else {
+      test('refuses to rename a link, and keeps its target', async () => {
+        site.writeServerTree({ 'release/index.html': 'page' });
+        site.createServerLink('current', 'release');
+
+        await expect(renameEntry('current', 'previous')).rejects.toMatchObject({
+          code: 'unsupported',
+        });
+
+        expect(fs.readdirSync(site.serverDirectory).sort()).toEqual(['current', 'release']);
+      });
+    }
 
     test('does not overwrite an existing file', async () => {
       site.writeServerTree({ a: 'first', b: 'second' });

@@ -6,4 +6,5 @@ describeConformance({ name: 'Dropbear', startServer: startDropbear });
 describeConformance({
   name: 'ProFTPD, sftp',
   startServer: () => startProftpd({ protocol: 'sftp' }),
+  canRenameLinks: false,
 });

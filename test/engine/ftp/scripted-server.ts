@@ -5,7 +5,7 @@ import tls from 'node:tls';
 
 import type { Certificate } from '../../../dev/demo/certificate';
 
-export type CommandHandler = (client: ScriptedClient, argument: string) => unknown;
+type CommandHandler = (client: ScriptedClient, argument: string) => unknown;
 
 export interface ServerScript {
   host?: string;
