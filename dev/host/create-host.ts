@@ -11,7 +11,6 @@ import { createFileSystem, type SystemFileOperations } from '@/platform/file-sys
 import type { DemoSite } from '../demo/demo-sites';
 import { createNodeEngine } from '../node-engine';
 import { createNodeFileAccess } from '../node/file-access';
-import { createHostCloud } from './cloud';
 import { createHostImageEditing } from './image-editing';
 import { createHostMedia } from './media';
 import { createHostSecurity } from './security';
@@ -45,10 +44,10 @@ export async function createHost(dataDirectory: string, demoSites: DemoSite[]) {
   };
   return {
     demoSites,
+    cloudDirectory: path.join(dataDirectory, 'icloud'),
     storePath: path.join(dataDirectory, 'store.json'),
     fileSystem: await createFileSystem(createNodeFileAccess(), directories, nodeFileOperations),
     engine,
-    cloud: createHostCloud(context),
     imageEditing: createHostImageEditing(context),
     media: createHostMedia(context),
     security: createHostSecurity(context),

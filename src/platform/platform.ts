@@ -1,8 +1,8 @@
 import type { ProtocolEngine } from '@engine';
+import type { CloudContainer } from '@modules/icloud';
 
 import type { CreatePersister } from '@/store';
 
-import type { Cloud } from './cloud';
 import type { Connectivity, Lifecycle, Observable, RunSystemDialog } from './device-state';
 import type { FileExchange } from './file-exchange';
 import type { FileSystem } from './file-system';
@@ -25,7 +25,8 @@ export interface CorePlatform {
 
 /** Everything that needs a phone. The entry point builds it and passes it to `registerApp`. */
 export interface Platform extends CorePlatform {
-  cloud: Cloud;
+  /** Null on a platform without iCloud. */
+  cloud: CloudContainer | null;
   fileExchange: FileExchange;
   imageEditing: ImageEditing;
   media: Media;

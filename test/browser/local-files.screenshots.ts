@@ -77,3 +77,18 @@ test.describe('with files', () => {
     await captureScreen('local-files-damaged-archive');
   });
 });
+
+test('iCloud', async ({ app, page, captureScreen }) => {
+  addSampleFiles(app);
+  app.localFiles.writeFile('index (conflict).php', '<?php\n');
+  await app.launch({ cloudAccount: 'signed_out' });
+  await app.pressControl('Local Files', 'tab');
+  await app.pressControl('Add');
+  await app.pressControl('Sync to iCloud');
+  await captureScreen('icloud-signed-out');
+  await app.setDeviceState({ cloudAccount: 'signed_in', appState: 'inactive' });
+  await app.setDeviceState({ appState: 'active' });
+  await app.pressControl('Sync Local Files', 'switch');
+  await expect(page.getByText('Local Files is up to date.')).toBeVisible();
+  await captureScreen('icloud-synced');
+});

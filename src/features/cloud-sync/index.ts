@@ -1,7 +1,2 @@
-import type { ReactNode } from 'react';
-export function CloudSyncProvider({ children }: { children: ReactNode }) {
-  return children;
-}
-export function CloudSyncSection(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { CloudSyncProvider, useCloudSync } from './cloud-sync-provider';
+export { CloudSyncSection } from './cloud-sync-section';

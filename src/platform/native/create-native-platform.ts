@@ -1,8 +1,8 @@
 import { joinPath } from '@engine';
+import { getCloudContainer } from '@modules/icloud';
 
 import { createSystemDialogRunner } from '../device-state';
 import type { CorePlatform, Platform } from '../platform';
-import { createNativeCloud } from './cloud';
 import { createNativeConnectivity, createNativeLifecycle } from './device-state';
 import { createNativeEngine } from './engine';
 import { createNativeFileExchange } from './file-exchange';
@@ -31,7 +31,7 @@ export async function createNativePlatform(): Promise<Platform> {
   };
   return {
     ...core,
-    cloud: createNativeCloud(core),
+    cloud: getCloudContainer(),
     fileExchange: createNativeFileExchange(core),
     imageEditing: createNativeImageEditing(core),
     media: createNativeMedia(core),

@@ -1,10 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Cloud from 'lucide-react-native/icons/cloud';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Globe from 'lucide-react-native/icons/globe';
 import Import from 'lucide-react-native/icons/import';
 
+import { CloudSyncSection, useCloudSync } from '@/features/cloud-sync';
 import { normalizeDownloadUrl, useTransferActions } from '@/features/transfers';
 import { useCameraCapture } from '@/features/upload';
 import { useDialogs } from '@/ui';
@@ -26,6 +28,7 @@ export function useAddActions(directory: string, startSelection: () => void): Ad
   const dialogs = useDialogs();
   const runAction = useRunAction(directory);
   const transfers = useTransferActions();
+  const hasCloud = useCloudSync() !== null;
   const openCamera = useCameraCapture();
 
   async function promptDownload() {
@@ -54,6 +57,10 @@ export function useAddActions(directory: string, startSelection: () => void): Ad
     captureMedia: openCamera && (() => runAction(importCapture)),
   };
 
+  function showCloudSheet() {
+    void dialogs.showSheet({ label: 'iCloud' }, () => <CloudSyncSection />);
+  }
+
   function showMenu() {
     dialogs.showActionMenu({
       title: 'Add files',
@@ -65,6 +72,7 @@ export function useAddActions(directory: string, startSelection: () => void): Ad
       actions: [
         { label: 'New folder', icon: FolderPlus, onPress: () => runAction(createDirectory) },
         { label: 'New file', icon: FilePlus, onPress: () => runAction(createFile) },
+        hasCloud && { label: 'Sync to iCloud', icon: Cloud, onPress: showCloudSheet },
         { label: 'Select items', icon: CircleCheck, onPress: startSelection },
       ],
     });

@@ -1,5 +1,0 @@
-import type { HostContext } from './host-context';
-
-export function createHostCloud(_context: HostContext): object {
-  return {};
-}

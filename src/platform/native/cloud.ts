@@ -1,6 +1,0 @@
-import type { CorePlatform } from '../platform';
-import type { Cloud } from '../cloud';
-
-export function createNativeCloud(_core: CorePlatform): Cloud {
-  return {};
-}
