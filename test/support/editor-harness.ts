@@ -1,7 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 
 import { applyEdit } from '@/features/editor/documents/buffers';
-import { findDocument, hasUnsentEdits } from '@/features/editor/documents/document-rows';
+import { hasUnsentEdits } from '@/features/editor/documents/document-rows';
 import { createEditorContext, getDocumentState } from '@/features/editor/documents/editor-context';
 import { watchBookmarks, watchLocalFiles } from '@/features/editor/documents/housekeeping';
 import { openTab } from '@/features/editor/documents/tabs';
@@ -69,8 +69,12 @@ async function launchEditor(environment, askAboutConflict) {
     path: `${DEMO_START_PATH}/${name}`,
   });
   const openFile = async (file) => describeDocument(await openTab(context, file));
+  let hasEnded = false;
+
   /** Lets the writes that have started finish, and saves nothing else. */
   async function endProcess() {
+    if (hasEnded) return;
+    hasEnded = true;
     await Promise.all(context.documentTasks.values());
     const states = Object.values(context.documentStates.getState());
     await Promise.all(states.map((state) => state?.buffer?.close()));
@@ -87,7 +91,6 @@ async function launchEditor(environment, askAboutConflict) {
     getRemoteFile,
     openRemote: (name) => openFile(getRemoteFile(name)),
     openLocal: (path) => openFile({ kind: 'local', path }),
-    hasRemoteDocument: (name) => findDocument(context, getRemoteFile(name)) !== undefined,
   };
 }
 
