@@ -4,7 +4,15 @@ import { useStore } from 'zustand';
 
 import { SidebarButton } from '@/features/navigation';
 import { usePlatform } from '@/platform';
-import { Header, LargeTitle, Screen, SCREEN_MARGIN, ScrollContent, StateView } from '@/ui';
+import {
+  Header,
+  LargeTitle,
+  MAX_CONTENT_WIDTH,
+  Screen,
+  SCREEN_MARGIN,
+  ScrollContent,
+  StateView,
+} from '@/ui';
 
 import { AccessSection } from './access-section';
 import { ClientsSection } from './clients-section';
@@ -55,5 +63,11 @@ export function WifiShareScreen() {
 
 const styles = StyleSheet.create({
   titleAndStatus: { gap: 12 },
-  title: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  title: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH + 2 * SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+  },
 });
