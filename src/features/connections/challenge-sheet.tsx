@@ -21,8 +21,8 @@ export function ChallengeSheet({ host, challenge, onClose }: ChallengeSheetProps
     <>
       <SheetHeading
         icon={KeyRound}
-        title={`${host} asks for more`}
-        message={serverText || 'Answer to finish logging in.'}
+        title="Finish logging in"
+        message={serverText || `${host} asks for the following.`}
       />
       {challenge.prompts.map(({ text, isSecret }, index) => {
         const label = text.trim().replace(/:$/, '');

@@ -7,6 +7,11 @@ export function getIdentityName(identity: ServerIdentity): string {
   return identity.kind === 'host_key' ? 'host key' : 'certificate';
 }
 
+/** Breaks a certificate's hexadecimal fingerprint after every eighth byte, for comparing by eye. */
+function formatFingerprint({ kind, fingerprint }: ServerIdentity): string {
+  return kind === 'certificate' ? fingerprint.replace(/(?:\w\w:){8}/g, '$&\n') : fingerprint;
+}
+
 function getDetails(identity: ServerIdentity): string {
   if (identity.kind === 'host_key') return identity.keyType;
   const expiry = identity.expiresAt < Date.now() ? 'Expired' : 'Expires';
@@ -32,7 +37,7 @@ export function IdentityCard(props: IdentityCardProps) {
           {title}
         </Text>
         <Text variant="monoSmall" selectable>
-          {identity.fingerprint}
+          {formatFingerprint(identity)}
         </Text>
         <Text variant="metadata" color="textSecondary" numberOfLines={8}>
           {getDetails(identity)}
