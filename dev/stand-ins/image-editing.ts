@@ -2,6 +2,6 @@ import type { ImageEditing } from '@/platform/image-editing';
 
 import type { StandInContext } from './stand-in-context';
 
-export function createImageEditingStandIn(_context: StandInContext): ImageEditing {
-  return {};
+export function createImageEditingStandIn({ host }: StandInContext): ImageEditing {
+  return host.imageEditing;
 }

@@ -1,7 +1,17 @@
+import { lazy } from 'react';
+
 import type { Viewers } from '@/platform/viewers';
 
 import type { StandInContext } from './stand-in-context';
 
-export function createViewersStandIn(_context: StandInContext): Viewers {
-  return {};
+export function createViewersStandIn({ core }: StandInContext): Viewers {
+  return {
+    PdfView: lazy(async () => {
+      const { createPdfView } = await import('./pdf-view');
+      return { default: createPdfView(core.fileSystem) };
+    }),
+    // react-native-video has a browser implementation.
+    MediaPlayer: lazy(() => import('@/platform/native/viewers/media-player')),
+    SystemDocumentView: null,
+  };
 }

@@ -1,4 +1,1 @@
-import type { ReactNode } from 'react';
-export function ImageEditorScreen(_props: Record<string, unknown>): ReactNode {
-  return null;
-}
+export { ImageEditorScreen } from './image-editor-screen';

@@ -1,0 +1,3 @@
+import { defineSetting } from '../definitions';
+
+export const viewerWrapSetting = defineSetting('viewerWrap', true);
