@@ -1,6 +1,4 @@
-import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Registers itself globally, so that PDF.js parses on the main thread and needs no worker URL.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type * as PdfJs from 'pdfjs-dist';
 import {
   useEffect,
   useEffectEvent,
@@ -14,8 +12,11 @@ import type { FileSystem } from '@/platform';
 import type { PdfViewProps } from '@/platform/viewers';
 
 const RENDER_SCALE = 2;
+/** dev/public links to the package's build, because Metro takes minutes to transform it. */
+const LIBRARY_URL = '/pdfjs/pdf.min.mjs';
+const WORKER_URL = '/pdfjs/pdf.worker.min.mjs';
 
-function PdfPage({ pdf, pageIndex }: { pdf: PDFDocumentProxy; pageIndex: number }) {
+function PdfPage({ pdf, pageIndex }: { pdf: PdfJs.PDFDocumentProxy; pageIndex: number }) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   useEffect(() => {
     const canvas = canvasRef.current;
@@ -41,13 +42,16 @@ function PdfPage({ pdf, pageIndex }: { pdf: PDFDocumentProxy; pageIndex: number 
 }
 
 /** Draws with PDF.js, without zoom, what the phone draws with react-native-pdf. */
-export function createPdfView(fileSystem: FileSystem): ComponentType<PdfViewProps> {
+export async function loadPdfView(fileSystem: FileSystem): Promise<ComponentType<PdfViewProps>> {
+  const pdfJs = (await import(/* @metro-ignore */ LIBRARY_URL)) as typeof PdfJs;
+  pdfJs.GlobalWorkerOptions.workerSrc = WORKER_URL;
+
   return function PdfView({ ref, path, password, onPageChange, onError }: PdfViewProps) {
     const listRef = useRef<HTMLDivElement>(null);
-    const [pdf, setPdf] = useState<PDFDocumentProxy>();
+    const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy>();
     const pageCount = pdf?.numPages ?? 0;
 
-    const showDocument = useEffectEvent((loadedPdf: PDFDocumentProxy) => {
+    const showDocument = useEffectEvent((loadedPdf: PdfJs.PDFDocumentProxy) => {
       setPdf(loadedPdf);
       onPageChange({ pageIndex: 0, pageCount: loadedPdf.numPages });
     });
@@ -55,7 +59,7 @@ export function createPdfView(fileSystem: FileSystem): ComponentType<PdfViewProp
       onError(error.name === 'PasswordException' ? 'password' : 'damaged'),
     );
     useEffect(() => {
-      const task = getDocument({ url: fileSystem.getFileUri(path), password });
+      const task = pdfJs.getDocument({ url: fileSystem.getFileUri(path), password });
       task.promise.then(showDocument, (error: Error) => task.destroyed || reportError(error));
       return () => void task.destroy();
     }, [path, password]);

@@ -7,8 +7,8 @@ import type { StandInContext } from './stand-in-context';
 export function createViewersStandIn({ core }: StandInContext): Viewers {
   return {
     PdfView: lazy(async () => {
-      const { createPdfView } = await import('./pdf-view');
-      return { default: createPdfView(core.fileSystem) };
+      const { loadPdfView } = await import('./pdf-view');
+      return { default: await loadPdfView(core.fileSystem) };
     }),
     // react-native-video has a browser implementation.
     MediaPlayer: lazy(() => import('@/platform/native/viewers/media-player')),

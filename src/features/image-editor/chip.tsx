@@ -8,7 +8,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-/** One preset in a row of presets. */
+/** One preset in a grid of four columns. */
 export function Chip({ label, isSelected, onPress }: ChipProps) {
   const styles = useStyles();
   return (
@@ -33,10 +33,10 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 5, paddingHorizontal: 3 },
+  target: { width: '25%', minHeight: MIN_TOUCH_SIZE, paddingVertical: 5, paddingHorizontal: 3 },
   chip: {
     flexGrow: 1,
-    paddingHorizontal: 13,
+    paddingHorizontal: 4,
     borderRadius: 99,
     alignItems: 'center',
     justifyContent: 'center',

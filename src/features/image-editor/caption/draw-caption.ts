@@ -33,7 +33,7 @@ function createContext({ width, height }: Size): CanvasRenderingContext2D {
 }
 
 function getFont(fontSize: number): string {
-  return `bold ${fontSize}px -apple-system, system-ui, sans-serif`;
+  return `bold ${fontSize}px -apple-system, 'Segoe UI', Roboto, sans-serif`;
 }
 
 function getLayout(caption: Caption, imageSize: Size): CaptionLayout {

@@ -21,6 +21,10 @@ export function getBookmarkId(file: FileReference): string | undefined {
   return file.kind === 'remote' ? file.bookmarkId : undefined;
 }
 
+export function getVersionQueryKey(file: FileReference): string[] {
+  return ['file-version', getFileKey(file)];
+}
+
 export function useFileSource(file: FileReference): FileSource {
   const { fileSystem } = usePlatform();
   const library = useLocalLibrary();
@@ -42,7 +46,7 @@ export function useFileVersion(file: FileReference): UseQueryResult<FileVersion>
   const library = useLocalLibrary();
   const connections = useConnections();
   const query = useQuery({
-    queryKey: ['file-version', getFileKey(file)],
+    queryKey: getVersionQueryKey(file),
     queryFn: () => source.getVersion(),
     gcTime: 0,
     refetchOnWindowFocus: false,

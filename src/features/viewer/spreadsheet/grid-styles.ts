@@ -13,7 +13,7 @@ export function getGridStyles(colors: GridColors, fontSize: number, rowHeight: n
   return `
 .sheet { position: absolute; inset: 0; overflow: auto; overscroll-behavior: none;
   background: ${colors.surface}; color: ${colors.text};
-  font: ${fontSize}px/${rowHeight - 1}px -apple-system, system-ui, sans-serif;
+  font: ${fontSize}px/${rowHeight - 1}px -apple-system, 'Segoe UI', Roboto, sans-serif;
   font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none;
   -webkit-tap-highlight-color: transparent; -webkit-user-select: none; user-select: none; }
 .sheet-body { position: relative; min-width: 100%; }

@@ -92,7 +92,7 @@ function Notices({ reader, state }: { reader: TextReader; state: TextState }) {
     <Banner
       icon={RefreshCw}
       color="accent"
-      message="The file was rotated or cleared. This is its new text."
+      message="The file was rotated or cleared."
       action={{ label: 'OK', onPress: () => reader.dismissReplacement() }}
     />
   );

@@ -1,12 +1,13 @@
 import { hasErrorCode } from '@engine';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { FileReference } from '@/features/navigation';
 import { usePlatform } from '@/platform';
 
-import type { FileVersion } from '../file/file-source';
-import { useFileEncoding, useFileSource } from '../file/use-file-source';
+import { getVersionKey, type FileVersion } from '../file/file-source';
+import { getVersionQueryKey, useFileEncoding, useFileSource } from '../file/use-file-source';
 import { createTextReader, type TextReader } from './text-reader';
 
 const POLL_INTERVAL_MS = 2000;
@@ -37,8 +38,20 @@ export function useTextReader(options: TextReaderOptions): TextReader {
     return () => reader.cancel();
   }, [reader, isLog]);
 
-  // On the first render this does nothing, because the reader is busy.
-  useEffect(() => void reader.refresh(), [reader, version]);
+  // The header and the reader share one version: whichever finds a change tells the other.
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const isKnown = getVersionKey(version) === getVersionKey(reader.state.getState().version);
+    if (!isKnown) void reader.refresh();
+  }, [reader, version]);
+  useEffect(
+    () =>
+      reader.state.subscribe((state, previousState) => {
+        if (state.version === previousState.version) return;
+        queryClient.setQueryData(getVersionQueryKey(file), state.version);
+      }),
+    [reader, queryClient, file],
+  );
 
   const applyFilter = useEffectEvent(() => {
     const { filter, activity } = reader.state.getState();
