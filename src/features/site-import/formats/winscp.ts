@@ -15,6 +15,7 @@ const PROTOCOLS_BY_FTPS_CODE = new Map<string, Protocol>([
   ['1', 'ftps_implicit'],
 ]);
 
+/** Keys are in lower case, since INI keys are case-insensitive. */
 type Section = Map<string, string>;
 
 /** WinSCP escapes bytes as `%XX`, and marks UTF-8 with an escaped byte order mark. */
@@ -37,46 +38,46 @@ function parseSections(text: string): Map<string, Section> {
       sections.set(line.slice(1, -1), section);
     } else if (equalsIndex > 0) {
       const value = unescapeText(line.slice(equalsIndex + 1).trim());
-      section?.set(line.slice(0, equalsIndex).trim(), value);
+      section?.set(line.slice(0, equalsIndex).trim().toLowerCase(), value);
     }
   }
   return sections;
 }
 
 function getProtocol(section: Section): Protocol | undefined {
-  const code = section.get('FSProtocol');
+  const code = section.get('fsprotocol');
   if (code === undefined || SSH_CODES.includes(code)) return 'sftp';
   if (code !== FTP_CODE) return undefined;
-  return PROTOCOLS_BY_FTPS_CODE.get(section.get('Ftps') ?? '0') ?? 'ftps_explicit';
+  return PROTOCOLS_BY_FTPS_CODE.get(section.get('ftps') ?? '0') ?? 'ftps_explicit';
 }
 
 function readSession(sessionPath: string, section: Section): SourceSite {
   const groupPath = sessionPath.split('/');
   const name = groupPath.pop();
-  const host = section.get('HostName') ?? '';
-  const username = section.get('UserName') ?? '';
-  const storedPassword = section.get('Password');
+  const host = section.get('hostname') ?? '';
+  const username = section.get('username') ?? '';
+  const storedPassword = section.get('password');
   const password = storedPassword
     ? decodeWinScpPassword(storedPassword, username + host)
-    : section.get('PasswordPlain');
+    : section.get('passwordplain');
   return {
     name,
     groupPath,
     protocol: getProtocol(section),
     host,
-    port: section.get('PortNumber'),
+    port: section.get('portnumber'),
     username,
     password,
     isPasswordEncrypted: Boolean(storedPassword) && password === undefined,
-    usesKeyFile: Boolean(section.get('PublicKeyFile')),
-    startPath: section.get('RemoteDirectory'),
-    passive: section.get('FtpPasvMode') !== '0',
+    usesKeyFile: Boolean(section.get('publickeyfile')),
+    startPath: section.get('remotedirectory'),
+    passive: section.get('ftppasvmode') !== '0',
   };
 }
 
 export function readWinScpSites(text: string): SourceSite[] {
   return [...parseSections(text)].flatMap(([sectionName, section]) => {
-    if (!sectionName.startsWith(SESSION_PREFIX) || section.get('IsWorkspace') === '1') return [];
+    if (!sectionName.startsWith(SESSION_PREFIX) || section.get('isworkspace') === '1') return [];
     const sessionPath = unescapeText(sectionName.slice(SESSION_PREFIX.length));
     return sessionPath === DEFAULTS_SESSION_NAME ? [] : [readSession(sessionPath, section)];
   });
