@@ -28,7 +28,7 @@ export function normalizeDownloadUrl(text: string): string | null {
 }
 
 /** Returns a name that Local Files can hold, with the extension kept. */
-export function toSafeName(name: string): string {
+function toSafeName(name: string): string {
   const safeName = name.replace(UNSAFE_CHARACTER_PATTERN, '_').normalize('NFC').trim();
   if (/^\.*$/.test(safeName)) return DEFAULT_NAME;
   const parts = splitExtension(safeName);

@@ -4,6 +4,7 @@ import {
   EngineError,
   getParentPath,
   getUniqueName,
+  hasErrorCode,
   joinPath,
   type OperationOptions,
   type RemoteEntry,
@@ -83,6 +84,25 @@ function getStepOptions(
   };
 }
 
+async function downloadEntry(
+  session: RemoteSession,
+  entry: RemoteEntry,
+  localPath: string,
+  options: OperationOptions,
+) {
+  if (entry.type !== 'dir') return session.downloadFile(entry.path, localPath, options);
+  try {
+    await session.downloadDirectory(entry.path, localPath, options);
+  } catch (error) {
+    // No copy is made, so the failure is not a partial one.
+    const failure = hasErrorCode(error, 'partial_failure') ? error.failures?.at(0) : undefined;
+    if (!failure) throw error;
+    throw new EngineError(failure.code, `Cannot read ${failure.path}`, {
+      serverReply: failure.serverReply,
+    });
+  }
+}
+
 /**
  * Neither protocol copies on the server, so the content passes through the device.
  * The copy gets the source's modes, so that a private file stays private. Resolves with its name.
@@ -102,9 +122,7 @@ export async function duplicateEntry(
   const isDirectory = entry.type === 'dir';
 
   await withTemporaryPath(fileSystem, async (localPath) => {
-    if (isDirectory)
-      await session.downloadDirectory(entry.path, localPath, getStepOptions(options, 0));
-    else await session.downloadFile(entry.path, localPath, getStepOptions(options, 0));
+    await downloadEntry(session, entry, localPath, getStepOptions(options, 0));
     await assertPathIsFree(session, path);
     if (isDirectory) await session.uploadDirectory(localPath, path, getStepOptions(options, 1));
     else await session.uploadFile(localPath, path, getStepOptions(options, 1));
