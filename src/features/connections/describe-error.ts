@@ -7,7 +7,7 @@ import { ConnectionError } from './connection-error';
 import { CONNECTION_ERROR_TEXTS, ENGINE_ERROR_TEXTS, UNKNOWN_ERROR_TEXT } from './error-texts';
 import type { SiteFields } from './site-rules';
 
-export interface ErrorDescription {
+interface ErrorDescription {
   title: string;
   message: string;
   serverReply?: string;

@@ -1,9 +1,8 @@
 export { deleteBookmark, saveBookmark } from './bookmark-storage';
 export { ConnectionErrorView, getErrorGlyph } from './connection-error-view';
 export { showConnectionLog, useConnectionLog } from './connection-log';
-export type { Connections } from './connections';
 export { ConnectionsProvider, useConnections } from './connections-provider';
-export { describeError, getSuggestedProtocol, type ErrorDescription } from './describe-error';
+export { describeError, getSuggestedProtocol } from './describe-error';
 export { ENCODING_LABELS } from './encodings';
 export { getIdentityName, IdentityCard } from './identity-card';
 export { KeyRow } from './key-row';

@@ -7,9 +7,9 @@ import { useVaultState } from './vault-context';
 
 const TICK_INTERVAL_MS = 250;
 
-function getSecondsLeft(lockUntil: number | null): number {
+function getSecondsLeft(lockUntil: number | null, now: number): number {
   if (lockUntil === null) return 0;
-  return Math.ceil(Math.min(Math.max(lockUntil - Date.now(), 0), LOCKOUT_MS) / 1000);
+  return Math.ceil(Math.min(Math.max(lockUntil - now, 0), LOCKOUT_MS) / 1000);
 }
 
 interface Lockout {
@@ -20,18 +20,15 @@ interface Lockout {
 
 export function useLockout(isRefused: boolean): Lockout {
   const { lockUntil, failedAttempts } = useVaultState();
-  const [, setRenderedSeconds] = useState(0);
-  const secondsLeft = getSecondsLeft(lockUntil);
+  const [now, setNow] = useState(() => Date.now());
+  const secondsLeft = getSecondsLeft(lockUntil, now);
   const isLockedOut = secondsLeft > 0;
 
   useEffect(() => {
     if (!isLockedOut) return;
-    const timer = setInterval(
-      () => setRenderedSeconds(getSecondsLeft(lockUntil)),
-      TICK_INTERVAL_MS,
-    );
+    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isLockedOut, lockUntil]);
+  }, [isLockedOut]);
 
   if (isLockedOut)
     return { isLockedOut, message: `Too many tries. Try again in ${secondsLeft} s.` };

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import type { SiteFields } from '@/features/connections';
 import { useVault, useVaultState, type NamedKeyPair } from '@/features/master-password';
-import { useAppStore } from '@/store';
+import { useAppStore, useRows } from '@/store';
 import { bookmarksTable, type Bookmark } from '@/store/schema/bookmarks';
 import { defaultPassiveSetting } from '@/store/schema/settings';
 import { playResultHaptic, type InputProps } from '@/ui';
@@ -88,7 +88,7 @@ export function useSiteForm(bookmark: Bookmark | undefined): SiteFormController 
     [vault],
   );
 
-  const otherSites = store.getRows(bookmarksTable).filter(({ id }) => id !== bookmark?.id);
+  const otherSites = useRows(bookmarksTable).filter(({ id }) => id !== bookmark?.id);
   const hasStoredKey = storedLogin.key !== undefined;
   // A field shows its error once the user has left it or submitted, and loses it when corrected.
   const errors = Object.fromEntries(
@@ -98,10 +98,11 @@ export function useSiteForm(bookmark: Bookmark | undefined): SiteFormController 
   );
 
   function changeText(name: TextFieldName, text: string) {
-    const isPastedHost = name === 'host' && Math.abs(text.length - form.host.length) > 1;
     const keepsPassword = name === 'password' && text === '' && storedLogin.hasPassword;
     setForm((current) => {
       const newForm = { ...current, [name]: keepsPassword ? null : text };
+      // A typed address is split only when it is complete, on leaving the field.
+      const isPastedHost = name === 'host' && Math.abs(text.length - current.host.length) > 1;
       return isPastedHost ? splitHost(newForm) : newForm;
     });
   }
