@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { RecentFiles } from '@/features/editor';
@@ -63,12 +63,14 @@ function ListItem({ item }: { item: SiteListItem }) {
 export function SiteList({ bookmarks, onImport }: { bookmarks: Bookmark[]; onImport: () => void }) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
+  // Typing stays responsive while the rows catch up.
+  const deferredQuery = useDeferredValue(query);
   const sortedBookmarks = useMemo(() => sortBookmarks(bookmarks), [bookmarks]);
   const items = useMemo(
-    () => createListItems(filterBookmarks(sortedBookmarks, query)),
-    [sortedBookmarks, query],
+    () => createListItems(filterBookmarks(sortedBookmarks, deferredQuery)),
+    [sortedBookmarks, deferredQuery],
   );
-  const isSearching = query.trim() !== '';
+  const isSearching = deferredQuery.trim() !== '';
 
   return (
     <View style={styles.column}>
