@@ -16,12 +16,25 @@ const RESULT_PATH = path.join(LOCK_DIRECTORY, 'result');
 /** Give it to `test.setTimeout` in the hook that calls `exportPhoneBundle`. */
 export const EXPORT_TIMEOUT_MS = 600_000;
 
+/** A phone stores an export's assets beside its pages, each under its hash and extension. */
+function installAssets() {
+  const metadata = JSON.parse(
+    fs.readFileSync(path.join(EXPORT_DIRECTORY, 'metadata.json'), 'utf8'),
+  );
+  for (const asset of metadata.fileMetadata.android.assets) {
+    if (!asset.path.startsWith('assets/')) continue;
+    const installedPath = path.join(DOM_DIRECTORY, `${path.basename(asset.path)}.${asset.ext}`);
+    fs.copyFileSync(path.join(EXPORT_DIRECTORY, asset.path), installedPath);
+  }
+}
+
 async function runExport() {
   const options = ['--platform', 'android', '--no-bytecode', '--output-dir', EXPORT_DIRECTORY];
   await promisify(execFile)('npx', ['expo', 'export', ...options], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  installAssets();
 }
 
 /** Exports the phone app once per run. SKIP_EXPORT=1 reuses the last export. */

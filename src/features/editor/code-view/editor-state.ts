@@ -36,7 +36,7 @@ function createExtensions({ fileName, text }: BufferContent): Extension {
     bracketMatching(),
     searchExtension,
     keymap.of([...defaultKeymap, ...historyKeymap]),
-    getLanguage(fileName),
+    getLanguage(fileName, text.length),
     // iOS substitutes typographic quotes and dashes unless `spellcheck` is false.
     EditorView.contentAttributes.of({
       'aria-label': 'Code',

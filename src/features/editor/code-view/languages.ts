@@ -1,12 +1,17 @@
-import { css } from '@codemirror/lang-css';
+import { cssLanguage } from '@codemirror/lang-css';
 import { html } from '@codemirror/lang-html';
-import { javascript } from '@codemirror/lang-javascript';
-import { markdown } from '@codemirror/lang-markdown';
+import {
+  javascriptLanguage,
+  jsxLanguage,
+  tsxLanguage,
+  typescriptLanguage,
+} from '@codemirror/lang-javascript';
+import { markdownLanguage } from '@codemirror/lang-markdown';
 import { php } from '@codemirror/lang-php';
-import { xml } from '@codemirror/lang-xml';
-import { StreamLanguage } from '@codemirror/language';
-import { less, sCSS } from '@codemirror/legacy-modes/mode/css';
-import { json } from '@codemirror/legacy-modes/mode/javascript';
+import { xmlLanguage } from '@codemirror/lang-xml';
+import { StreamLanguage, type Language, type StreamParser } from '@codemirror/language';
+import { css, less, sCSS } from '@codemirror/legacy-modes/mode/css';
+import { javascript, json, typescript } from '@codemirror/legacy-modes/mode/javascript';
 import { nginx } from '@codemirror/legacy-modes/mode/nginx';
 import { perl } from '@codemirror/legacy-modes/mode/perl';
 import { properties } from '@codemirror/legacy-modes/mode/properties';
@@ -20,39 +25,60 @@ import { yaml } from '@codemirror/legacy-modes/mode/yaml';
 import type { Extension } from '@codemirror/state';
 import { tags } from '@lezer/highlight';
 
-import { apacheMode, aspMode } from './stream-modes';
+import { apacheMode, aspMode, phpMode } from './stream-modes';
 
 // Every language is imported statically: `import()` breaks the export of a DOM component.
 
+/**
+ * A grammar parses from the start of the text, which in a longer one takes up to 20 ms of every
+ * keystroke. A stream mode starts near the visible lines.
+ */
+const MAX_GRAMMAR_TEXT_LENGTH = 300_000;
+
+interface LanguageEntry {
+  namePattern: RegExp;
+  grammar?: Language;
+  streamMode?: StreamParser<unknown>;
+}
+
+const htmlLanguage = html().language;
+const phpLanguage = php({ baseLanguage: htmlLanguage }).language;
 const settingsMode = { ...properties, tokenTable: { def: tags.keyword, quote: tags.string } };
 
-/** The first pattern that matches the file's name wins. */
-const LANGUAGES: [RegExp, () => Extension][] = [
-  [/\.(php\d?|phtml|inc)$/i, () => php({ baseLanguage: html({ autoCloseTags: false }).language })],
-  [/\.([sx]?html?|twig|tpl|vue|svelte|cshtml)$/i, () => html({ autoCloseTags: false })],
-  [/\.css$/i, () => css()],
-  [/\.s[ac]ss$/i, () => StreamLanguage.define(sCSS)],
-  [/\.less$/i, () => StreamLanguage.define(less)],
-  [/\.[cm]?jsx?$/i, () => javascript({ jsx: true }).language],
-  [/\.[cm]?ts$/i, () => javascript({ typescript: true }).language],
-  [/\.tsx$/i, () => javascript({ typescript: true, jsx: true }).language],
-  [/(\.(json|map|webmanifest)|^composer\.lock)$/i, () => StreamLanguage.define(json)],
-  [/\.(aspx?|ascx|asa)$/i, () => StreamLanguage.define(aspMode)],
-  [/\.vbs$/i, () => StreamLanguage.define(vbScriptASP)],
-  [/\.(xml|svg|xslt?|rss|atom|config|plist)$/i, () => xml({ autoCloseTags: false })],
-  [/\.(md|markdown)$/i, () => markdown({ completeHTMLTags: false }).language],
-  [/\.ya?ml$/i, () => StreamLanguage.define(yaml)],
-  [/\.sql$/i, () => StreamLanguage.define(mySQL)],
-  [/\.py$/i, () => StreamLanguage.define(python)],
-  [/\.rb$/i, () => StreamLanguage.define(ruby)],
-  [/\.(pl|cgi)$/i, () => StreamLanguage.define(perl)],
-  [/\.((ba|z)?sh|(ba|z)shrc|(bash_)?profile)$/i, () => StreamLanguage.define(shell)],
-  [/\.toml$/i, () => StreamLanguage.define(toml)],
-  [/\.(ini|env|cnf|cfg|properties)$|^\.env\./i, () => StreamLanguage.define(settingsMode)],
-  [/\.htaccess$|^(httpd|apache2?).*\.conf$/i, () => StreamLanguage.define(apacheMode)],
-  [/\.(conf|nginx)$/i, () => StreamLanguage.define(nginx)],
+/** The first entry that matches the file's name wins. */
+const LANGUAGES: LanguageEntry[] = [
+  { namePattern: /\.(php\d?|phtml|inc)$/i, grammar: phpLanguage, streamMode: phpMode },
+  {
+    namePattern: /\.([sx]?html?|twig|tpl|vue|svelte)$/i,
+    grammar: htmlLanguage,
+    streamMode: phpMode,
+  },
+  { namePattern: /\.(xml|svg|xslt?|rss|config)$/i, grammar: xmlLanguage, streamMode: phpMode },
+  { namePattern: /\.css$/i, grammar: cssLanguage, streamMode: css },
+  { namePattern: /\.s[ac]ss$/i, streamMode: sCSS },
+  { namePattern: /\.less$/i, streamMode: less },
+  { namePattern: /\.[cm]?js$/i, grammar: javascriptLanguage, streamMode: javascript },
+  { namePattern: /\.jsx$/i, grammar: jsxLanguage, streamMode: javascript },
+  { namePattern: /\.[cm]?ts$/i, grammar: typescriptLanguage, streamMode: typescript },
+  { namePattern: /\.tsx$/i, grammar: tsxLanguage, streamMode: typescript },
+  { namePattern: /\.(json|map|webmanifest)$|^composer\.lock$/i, streamMode: json },
+  { namePattern: /\.(aspx?|ascx|asa|cshtml)$/i, streamMode: aspMode },
+  { namePattern: /\.vbs$/i, streamMode: vbScriptASP },
+  { namePattern: /\.(md|markdown)$/i, grammar: markdownLanguage },
+  { namePattern: /\.ya?ml$/i, streamMode: yaml },
+  { namePattern: /\.sql$/i, streamMode: mySQL },
+  { namePattern: /\.py$/i, streamMode: python },
+  { namePattern: /\.rb$/i, streamMode: ruby },
+  { namePattern: /\.(pl|cgi)$/i, streamMode: perl },
+  { namePattern: /\.((ba|z)?sh|(ba|z)shrc|(bash_)?profile)$/i, streamMode: shell },
+  { namePattern: /\.toml$/i, streamMode: toml },
+  { namePattern: /\.(ini|env|cnf|cfg|properties)$|^\.env\./i, streamMode: settingsMode },
+  { namePattern: /\.htaccess$|^(httpd|apache).*\.conf$/i, streamMode: apacheMode },
+  { namePattern: /\.(conf|nginx)$/i, streamMode: nginx },
 ];
 
-export function getLanguage(fileName: string): Extension {
-  return LANGUAGES.find(([pattern]) => pattern.test(fileName))?.[1]() ?? [];
+export function getLanguage(fileName: string, textLength: number): Extension {
+  const { grammar, streamMode } = LANGUAGES.find((it) => it.namePattern.test(fileName)) ?? {};
+  if (grammar && textLength <= MAX_GRAMMAR_TEXT_LENGTH) return grammar;
+  return streamMode ? StreamLanguage.define(streamMode) : [];
 }
