@@ -2,6 +2,7 @@ import { lazy } from 'react';
 
 import type { Viewers } from '@/platform/viewers';
 
+import { MediaPlayer } from './media-player';
 import type { StandInContext } from './stand-in-context';
 
 export function createViewersStandIn({ core }: StandInContext): Viewers {
@@ -10,8 +11,7 @@ export function createViewersStandIn({ core }: StandInContext): Viewers {
       const { loadPdfView } = await import('./pdf-view');
       return { default: await loadPdfView(core.fileSystem) };
     }),
-    // react-native-video has a browser implementation.
-    MediaPlayer: lazy(() => import('@/platform/native/viewers/media-player')),
+    MediaPlayer,
     SystemDocumentView: null,
   };
 }

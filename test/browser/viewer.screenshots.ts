@@ -115,7 +115,9 @@ test('states @screenshot @phone', async ({ app, page, captureScreen }) => {
   await app.getControl('Downloading', 'progressbar').waitFor();
   await captureScreen('viewer-downloading');
 
+  await app.pressControl('Cancel');
   await app.setDeviceState({ network: 'none' });
+  await app.pressControl('brand.psd');
   await app.getControl('No network', 'heading').waitFor();
   await captureScreen('viewer-offline');
 });

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import fs from 'node:fs';
 import sharp from 'sharp';
 
@@ -141,7 +140,7 @@ test('going back asks first, and Keep editing keeps the edit', async () => {
   await openEditor('local');
   await pressControl('Rotate');
 
-  await act(async () => router.back());
+  await act(async () => jest.requireActual('expo-router').router.back());
   await pressControl('Keep editing');
 
   expect(screen.getByText('600 × 800')).toBeVisible();

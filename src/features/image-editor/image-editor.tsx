@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNavigator, type FileReference } from '@/features/navigation';
-import type { FileVersion } from '@/features/viewer';
+import { getImageUri, type FileVersion } from '@/features/viewer';
 import { usePlatform } from '@/platform';
 import type { Rect, Size } from '@/platform/image-editing';
 import { Button, SegmentedControl, useDialogs } from '@/ui';
@@ -133,7 +133,7 @@ export default function ImageEditor({ file, version, sourcePath, sourceSize }: I
         isDisabled={status !== 'editing'}
         stage={
           <Stage
-            uri={fileSystem.getFileUri(sourcePath)}
+            uri={getImageUri(fileSystem, sourcePath, version)}
             sourceSize={sourceSize}
             edit={edit}
             isUncropped={tool === 'crop'}

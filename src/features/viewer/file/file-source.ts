@@ -23,6 +23,11 @@ export function getVersionKey({ size, modifiedAt }: FileVersion): string {
   return `${size}-${modifiedAt}`;
 }
 
+/** An overwritten image keeps its path, so its URI names the version to get past image caches. */
+export function getImageUri(fileSystem: FileSystem, path: string, version: FileVersion): string {
+  return `${fileSystem.getFileUri(path)}?version=${getVersionKey(version)}`;
+}
+
 export function createLocalSource(fileSystem: FileSystem, absolutePath: string): FileSource {
   return {
     async getVersion() {

@@ -5,7 +5,7 @@ import type { FileReference } from '@/features/navigation';
 import { usePlatform } from '@/platform';
 import type { Size } from '@/platform/image-editing';
 
-import { getVersionKey } from '../file/file-source';
+import { getImageUri, getVersionKey } from '../file/file-source';
 import { FileErrorView, LoadingView } from '../file/file-states';
 import { LocalCopyGate } from '../file/local-copy-gate';
 import { useFileVersion } from '../file/use-file-source';
@@ -41,7 +41,7 @@ export function ImagePage({ file, isCurrent, onCancel, ...imageProps }: ImagePag
     <LocalCopyGate key={versionKey} file={file} version={version} onCancel={onCancel}>
       {(localPath) => (
         <ZoomableImage
-          uri={fileSystem.getFileUri(localPath)}
+          uri={getImageUri(fileSystem, localPath, version)}
           label={getBaseName(file.path)}
           onError={() => setFailedVersionKey(versionKey)}
           {...imageProps}

@@ -120,7 +120,6 @@ export function ZoomableImage({
             accessibilityLabel={label}
             source={{ uri }}
             contentFit="contain"
-            // A file that is overwritten keeps its URI.
             cachePolicy="none"
             allowDownscaling={!isZoomed}
             onLoad={({ source }) => handleLoad(source)}

@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 
 import { convertPathToUri, convertUriToPath } from '../file-uri';
 import { createNativeViewers } from '.';
+import MediaPlayer from './media-player';
 import { createPdfView } from './pdf-view';
 import SystemDocumentView from './system-document-view';
 
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: 'Pdf' }));
+jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const fileSystem = { getFileUri: convertPathToUri };
@@ -44,6 +46,15 @@ test.each([
   renderPdf({ onError }).onError(new Error(message));
 
   expect(onError).toHaveBeenCalledWith(expected);
+});
+
+test('the media player reports its duration in seconds', () => {
+  const onLoad = jest.fn();
+  render(<MediaPlayer uri="file:///a.mp3" onLoad={onLoad} />);
+
+  screen.root.props.onLoad({ currentTime: 0, duration: 40 });
+
+  expect(onLoad).toHaveBeenCalledWith(40);
 });
 
 test('only iOS has a system renderer', () => {
