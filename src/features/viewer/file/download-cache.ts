@@ -11,14 +11,15 @@ const MAX_CACHE_ENTRY_COUNT = 200;
 /** The newest entries may be on screen or still downloading. */
 const MIN_CACHE_ENTRY_COUNT = 3;
 /** Stands for a byte that the site's encoding cannot decode, and is invalid in a local name. */
-const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+const LONE_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
 
 function getCacheDirectory(fileSystem: FileSystem): string {
   return joinPath(fileSystem.directories.cache, 'viewer');
 }
 
 export function getLocalName(remotePath: string): string {
-  return getBaseName(remotePath).replace(LONE_SURROGATE_PATTERN, '_');
+  const codePoints = [...getBaseName(remotePath)];
+  return codePoints.map((codePoint) => codePoint.replace(LONE_SURROGATE_PATTERN, '_')).join('');
 }
 
 export function getCachePath(

@@ -11,7 +11,7 @@ export interface GridColors {
 
 export function getGridStyles(colors: GridColors, fontSize: number, rowHeight: number): string {
   return `
-.sheet { position: absolute; inset: 0; overflow: auto; overscroll-behavior: none;
+.sheet { position: absolute; inset: 0; isolation: isolate; overflow: auto; overscroll-behavior: none;
   background: ${colors.surface}; color: ${colors.text};
   font: ${fontSize}px/${rowHeight - 1}px -apple-system, 'Segoe UI', Roboto, sans-serif;
   font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none;
