@@ -128,6 +128,17 @@ describe.each(PROTOCOLS)('uploading over an existing file over %s', (protocol) =
     expect(remote.readFile('about.php')).toBe('new');
   });
 
+  test('removes a directly written new file that hit the quota', async () => {
+    const { save, remote } = await startWithFile({
+      onRequest: (request) =>
+        refuseTemporaryFiles(request) ?? (request.kind === 'write' ? 'quota' : undefined),
+    });
+
+    await expect(save('new', '/about.php')).rejects.toMatchObject({ code: 'remote_disk_full' });
+
+    expect(remote.listFiles()).toEqual(['index.php']);
+  });
+
   test('writes to the target of a chain of links and keeps the links', async () => {
     const { save, remote } = await startWithFile();
     fs.mkdirSync(remote.getPath('current'));

@@ -166,6 +166,19 @@ describe('hostile listings', () => {
   });
 });
 
+test('a live file survives a failed merge on a server that confirms every MKDIR', async () => {
+  const { session, local, remote } = await openSite(({ name, run }) => {
+    if (name === 'WRITE') throw new Error('quota');
+    return name === 'MKDIR' ? undefined : run();
+  });
+  local.writeFile('site/file', 'new');
+
+  const upload = session.uploadDirectory(local.getPath('site'), '/site');
+
+  await expect(upload).rejects.toMatchObject({ code: 'remote_disk_full' });
+  expect(remote.readTree('site')).toEqual({ '/file': CONTENT });
+});
+
 test('a name that is not UTF-8 is downloaded under a valid local name', async () => {
   const { session, local, remote } = await openSite(({ run }) => run());
   fs.writeFileSync(Buffer.from(remote.getPath('site/caf\xe9'), 'latin1'), 'content');
