@@ -1,9 +1,10 @@
 import type { ServerIdentity } from '@engine';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldQuestion from 'lucide-react-native/icons/shield-question-mark';
+import { StyleSheet, View } from 'react-native';
 
 import type { TrustedIdentity } from '@/store/schema/trusted-identities';
-import { formatDate, type Dialogs } from '@/ui';
+import { Button, formatDate, SheetHeading, type Dialogs } from '@/ui';
 
 import type { IdentityQuestion } from './connection-prompts';
 import { getIdentityName, IdentityCard } from './identity-card';
@@ -22,26 +23,29 @@ async function confirmReplacement(
   signal: AbortSignal,
 ): Promise<boolean> {
   const name = getIdentityName(identity);
-  const isReplacementRequested = await dialogs.askQuestion({
-    icon: ShieldAlert,
-    iconColor: 'danger',
-    title: `The ${name} changed`,
-    message: `Someone may be posing as ${trusted.host}, or your host replaced its ${name}. The connection is blocked, and your login wasn't sent.`,
-    details: (
+  const title = `The ${name} changed`;
+  const isReplacementRequested = await dialogs.showSheet<true>(
+    { label: title, signal },
+    (close) => (
       <>
+        <SheetHeading
+          icon={ShieldAlert}
+          iconColor="danger"
+          title={title}
+          message={`Someone may be posing as ${trusted.host}, or your host replaced its ${name}. The connection is blocked, and your login wasn't sent.`}
+        />
         <IdentityCard
-          title={`Trusted ${formatDate(trusted.trustedAt)}`}
+          title={`Trusted · ${formatDate(trusted.trustedAt)}`}
           identity={trusted.identity}
         />
         <IdentityCard title="Received now" titleColor="danger" identity={identity} />
+        <View style={styles.buttons}>
+          <Button label="Don't connect" onPress={close} />
+          <Button label={`Replace the ${name}…`} variant="danger" onPress={() => close(true)} />
+        </View>
       </>
     ),
-    choices: [
-      { label: "Don't connect", value: false },
-      { label: `Replace the ${name}…`, value: true, variant: 'danger' },
-    ],
-    signal,
-  });
+  );
   if (!isReplacementRequested) return false;
   return dialogs.confirmAction({
     title: `Trust the new ${name}?`,
@@ -69,3 +73,5 @@ export function confirmIdentity(
     signal,
   });
 }
+
+const styles = StyleSheet.create({ buttons: { gap: 8 } });

@@ -13,11 +13,11 @@ import { useBiometrics } from './use-biometrics';
 import { useVault, useVaultState } from './vault-context';
 
 const AUTO_LOCK_OPTIONS = [
-  { delaySec: 0, label: 'Immediately' },
-  { delaySec: 60, label: 'After 1 minute' },
-  { delaySec: 300, label: 'After 5 minutes' },
-  { delaySec: 900, label: 'After 15 minutes' },
-  { delaySec: 3600, label: 'After 1 hour' },
+  { delaySec: 0, label: 'Immediately', shortLabel: 'At once' },
+  { delaySec: 60, label: 'After 1 minute', shortLabel: '1 min' },
+  { delaySec: 300, label: 'After 5 minutes', shortLabel: '5 min' },
+  { delaySec: 900, label: 'After 15 minutes', shortLabel: '15 min' },
+  { delaySec: 3600, label: 'After 1 hour', shortLabel: '1 hour' },
 ];
 
 function AutoLockRow({ isDisabled }: { isDisabled: boolean }) {
@@ -39,7 +39,7 @@ function AutoLockRow({ isDisabled }: { isDisabled: boolean }) {
     <Row
       icon={Timer}
       title="Auto-lock"
-      value={AUTO_LOCK_OPTIONS.find(({ delaySec }) => delaySec === autoLockSec)?.label}
+      value={AUTO_LOCK_OPTIONS.find(({ delaySec }) => delaySec === autoLockSec)?.shortLabel}
       hasChevron
       isDisabled={isDisabled}
       onPress={showOptions}
