@@ -1,9 +1,3 @@
-export function useUploadPicker(): (target: { bookmarkId: string; path: string }) => void {
-  return () => {};
-}
-
-/** Returns undefined on a device without a camera. */
-export function useCameraCapture():
-  (() => Promise<{ name: string; path: string } | undefined>) | undefined {
-  return undefined;
-}
+export { CameraScreen } from './camera/camera-screen';
+export { useCameraCapture } from './camera/use-camera-capture';
+export { useUploadPicker } from './use-upload-picker';

@@ -1,0 +1,5 @@
+import { CameraScreen } from '@/features/upload';
+
+export default function CameraRoute() {
+  return <CameraScreen />;
+}
