@@ -204,7 +204,7 @@ describe.each(PROTOCOLS)('uploading over an existing file over %s', (protocol) =
   test('removes its temporary file when it is cancelled', async () => {
     const controller = new AbortController();
     const { save, remote } = await startWithFile({
-      onRequest: ({ kind }) => void (kind === 'write' && controller.abort()),
+      onRequest: ({ kind }) => void (kind === 'chmod' && controller.abort()),
     });
 
     const result = save('new', '/index.php', { signal: controller.signal });
