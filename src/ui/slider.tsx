@@ -35,9 +35,10 @@ export function Slider({ label, value, min, max, step, onChange }: SliderProps) 
       accessible
       role="slider"
       aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      // React Native declares these props as integers.
+      aria-valuemin={Math.round(min)}
+      aria-valuemax={Math.round(max)}
+      aria-valuenow={Math.round(value)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) =>
         changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step)

@@ -62,11 +62,6 @@ export const FLOATING_SHADOW = '0 6px 24px rgba(12, 14, 18, 0.18)';
 
 export const radii = { tile: 10, field: 12, button: 14, card: 16, sheet: 26 };
 
-const monoFont: TextStyle = {
-  fontFamily: MONO_FONT_FAMILY,
-  fontVariant: ['no-common-ligatures', 'no-contextual'],
-};
-
 export const typography = {
   largeTitle: { fontSize: 32, fontWeight: '700', letterSpacing: -0.6 },
   heading: { fontSize: 20, fontWeight: '700', letterSpacing: -0.3 },
@@ -75,8 +70,8 @@ export const typography = {
   label: { fontSize: 13, fontWeight: '600' },
   metadata: { fontSize: 13, fontVariant: ['tabular-nums'] },
   badge: { fontSize: 11, fontWeight: '600' },
-  mono: { ...monoFont, fontSize: 15 },
-  monoSmall: { ...monoFont, fontSize: 13 },
+  mono: { fontFamily: MONO_FONT_FAMILY, fontSize: 15 },
+  monoSmall: { fontFamily: MONO_FONT_FAMILY, fontSize: 13 },
 } satisfies Record<string, TextStyle>;
 
 /** Returns the six-digit hexadecimal `color` with an alpha channel. */

@@ -1,13 +1,12 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ComponentProps } from 'react';
 
 import { PlatformContext, type Platform } from '@/platform';
 import { openStore, StoreContext, type AppStore } from '@/store';
 import { MONO_FONT_FAMILY, showToast } from '@/ui';
 
+import monoFont from '../../../assets/fonts/jetbrains-mono-no-ligatures.ttf';
 import { ErrorBoundary, RecoveryScreen } from './recovery';
 
 interface AppProps {
@@ -32,12 +31,11 @@ async function startApp(pendingPlatform: Promise<Platform>): Promise<Startup> {
   try {
     const [platform] = await Promise.all([
       pendingPlatform,
-      loadFonts({ [MONO_FONT_FAMILY]: JetBrainsMono_400Regular }),
+      loadFonts({ [MONO_FONT_FAMILY]: monoFont }),
     ]);
     const store = await openStore(platform.createPersister, reportSaveError);
     return { state: 'ready', platform, store };
   } catch (error) {
-    hideSplashScreen();
     return { state: 'failed', error };
   }
 }

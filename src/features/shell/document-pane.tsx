@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/features/editor';
 import {
@@ -11,6 +11,8 @@ import {
 } from '@/features/navigation';
 import { ViewerScreen } from '@/features/viewer';
 import { useIsTablet } from '@/ui';
+
+import { Pane } from './pane';
 
 /** The tablet's third pane. */
 export function DocumentPane() {
@@ -25,13 +27,13 @@ export function DocumentPane() {
   return (
     <>
       {editorRequest && (
-        <View style={viewerRequest ? styles.hidden : styles.fill}>
+        <Pane isHidden={viewerRequest !== null} style={styles.fill}>
           <EditorScreen
             isPane
             request={editorRequest}
             onClose={() => closeDocument({ editorRequest: null, editorFile: null })}
           />
-        </View>
+        </Pane>
       )}
       {viewerRequest && (
         <ViewerScreen
@@ -60,4 +62,4 @@ export function useDocumentHandoff(): void {
   }, [isTablet, navigator, workspace]);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 
 import { StateView, useTheme } from '@/ui';
 
+import { useSplashScreenEnd } from './splash-screen';
+
 /** Needs no provider, so that it can replace the whole app. */
 export function RecoveryScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { colors } = useTheme();
+  useSplashScreenEnd();
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <StateView

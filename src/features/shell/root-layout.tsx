@@ -12,6 +12,13 @@ import { DialogHost, ToastHost, useDialogs, useTheme } from '@/ui';
 
 import { ErrorBoundary } from './recovery';
 import { ServiceProviders } from './service-providers';
+import { useSplashScreenEnd } from './splash-screen';
+
+/** Screens draw their own headers. None is a native modal, which would cover the lock screen. */
+const SCREEN_OPTIONS = { headerShown: false };
+
+// From iOS 26 a swipe anywhere goes back, which would take the drags of the editors and the viewer.
+const ROOT_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 /** A failed screen is replaced, while the services above it keep their transfers and drafts. */
 function ScreenErrorBoundary({ children }: { children: ReactNode }) {
@@ -33,6 +40,7 @@ export function RootLayout() {
     const theme = isDark ? DarkTheme : DefaultTheme;
     return { ...theme, colors: { ...theme.colors, background: colors.background } };
   }, [isDark, colors]);
+  useSplashScreenEnd();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
@@ -45,7 +53,7 @@ export function RootLayout() {
             <LockGate>
               <ScreenErrorBoundary>
                 <DialogHost>
-                  <SectionStack />
+                  <Stack screenOptions={ROOT_SCREEN_OPTIONS} />
                 </DialogHost>
               </ScreenErrorBoundary>
               <ToastHost />
@@ -57,7 +65,6 @@ export function RootLayout() {
   );
 }
 
-/** Screens draw their own headers. None is a native modal, which would cover the lock screen. */
 export function SectionStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
 }

@@ -9,6 +9,7 @@ import { TransferBar } from '@/features/transfers';
 import { createStyles, useIsTablet } from '@/ui';
 
 import { DocumentPane, useDocumentHandoff } from './document-pane';
+import { Pane } from './pane';
 import { SECTIONS, type AppSection } from './sections';
 import { Sidebar, SIDEBAR_WIDTH } from './sidebar';
 import { TabBar } from './tab-bar';
@@ -49,18 +50,16 @@ function Panes({ state, navigation, children }: PanesProps) {
     <View style={styles.fill}>
       <View style={styles.panes}>
         {isTablet && isSidebarOpen && !isFullScreen && <Sidebar {...selection} />}
-        <View
-          style={[isDocumentVisible ? styles.listPane : styles.fill, isFullScreen && styles.hidden]}
-        >
+        <Pane isHidden={isFullScreen} style={isDocumentVisible ? styles.listPane : styles.fill}>
           {children}
           <View style={[styles.transferBar, { bottom: transferBarOffset }]}>
             <TransferBar />
           </View>
-        </View>
+        </Pane>
         {isTablet && (
-          <View style={isDocumentVisible ? styles.fill : styles.hidden}>
+          <Pane isHidden={!isDocumentVisible} style={styles.fill}>
             <DocumentPane />
-          </View>
+          </Pane>
         )}
       </View>
       {!isTablet && <TabBar {...selection} />}
@@ -84,7 +83,6 @@ export function TabsLayout() {
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1, minWidth: 0 },
-  hidden: { display: 'none' },
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderRightColor: colors.separator },
   transferBar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },

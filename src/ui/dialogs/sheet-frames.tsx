@@ -12,6 +12,8 @@ import type { OpenSheet } from './dialog-stack';
 
 const BACKDROP_OPACITY = 0.45;
 const TALL_SNAP_POINTS = ['88%'];
+/** Only a vertical drag moves the sheet, so a sideways one can scroll or select text inside it. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 const ANIMATION = { duration: 240 };
 
 /** The phone's sheet: rises from the bottom edge and can be dragged down. */
@@ -52,6 +54,7 @@ export function BottomSheetFrame({ sheet }: { sheet: OpenSheet }) {
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enableContentPanningGesture={!isTall}
+      activeOffsetY={DRAG_THRESHOLDS}
       enablePanDownToClose={isDismissible}
       onClose={sheet.dismiss}
       backdropComponent={renderBackdrop}
