@@ -11,7 +11,7 @@ const WRITABLE_FORMATS = new Map<string, ImageFormat>([
 ]);
 const PHOTO_EXTENSIONS = ['heic', 'heif'];
 
-export interface OutputFormat {
+interface OutputFormat {
   format: ImageFormat;
   /** False when the phone cannot write the source's format, so the result needs another name. */
   isSourceFormat: boolean;

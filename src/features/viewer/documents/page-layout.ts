@@ -15,7 +15,7 @@ body { margin: ${MARGIN}px 0 ${BOTTOM_MARGIN}px; font-family: sans-serif; }
 #pages > section { flex: none; background: white; box-shadow: 0 1px 6px rgba(12, 14, 18, 0.18); }
 `;
 
-export interface RenderedPages {
+interface RenderedPages {
   /** Called with the pages on screen, for a renderer that draws pages on demand. */
   showRange?(firstIndex: number, lastIndex: number): void;
   dispose?(): void;

@@ -1,7 +1,7 @@
 /** Browsers limit an element's height to about 33 million pixels. */
 export const MAX_ROW_COUNT = 500_000;
 
-export interface Cell {
+interface Cell {
   /** The value as the spreadsheet showed it. */
   text: string;
   isNumeric: boolean;

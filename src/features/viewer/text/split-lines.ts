@@ -1,5 +1,5 @@
 /** A longer line is shown as several rows, which bounds the cost of one row. */
-export const MAX_ROW_BYTE_COUNT = 2048;
+const MAX_ROW_BYTE_COUNT = 2048;
 
 const LINE_FEED = 0x0a;
 const MAX_UTF8_CONTINUATION_COUNT = 3;

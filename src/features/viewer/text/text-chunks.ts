@@ -4,7 +4,7 @@ import type { FileSource } from '../file/file-source';
 import { findFirstRowStart, splitRows, type RowRange } from './split-lines';
 
 /** The unfiltered rows that one chunk may add, so that a chunk never evicts the visible rows. */
-export const MAX_CHUNK_ROW_COUNT = 2000;
+const MAX_CHUNK_ROW_COUNT = 2000;
 const EDGE_BYTE_COUNT = 64;
 /** ANSI color sequences, line endings and other control characters except tab. */
 // eslint-disable-next-line no-control-regex
@@ -17,7 +17,7 @@ export interface TextRow {
 }
 
 /** A row boundary. `bytes` are the file's bytes on the loaded side of it, when they are known. */
-export interface Edge {
+interface Edge {
   offset: number;
   bytes: Uint8Array;
 }
@@ -42,7 +42,7 @@ export interface ChunkRequest {
 }
 
 /** A method resolves with null when the file no longer has the bytes of `edge`. */
-export interface ChunkReader {
+interface ChunkReader {
   readAround(offset: number, request: ChunkRequest, keep: 'first' | 'last'): Promise<TextChunk>;
   readBefore(edge: Edge, request: ChunkRequest): Promise<TextChunk | null>;
   readAfter(edge: Edge, request: ChunkRequest): Promise<TextChunk | null>;

@@ -6,7 +6,7 @@ import { createStyles, getTint, Text } from '@/ui';
 import { getLogLevel } from './log-level';
 
 export const ROW_PADDING = 12;
-export const TAB_TEXT = '    ';
+const TAB_TEXT = '    ';
 const LINE_HEIGHT_RATIO = 1.5;
 const LEVEL_COLORS = { error: 'danger', warning: 'warning', normal: 'text' } as const;
 
