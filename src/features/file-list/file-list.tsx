@@ -1,6 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_BAR_CLEARANCE, StateView, useTheme } from '@/ui';
@@ -10,6 +17,9 @@ import type { ListEntry } from './list-entry';
 import type { FileListState } from './use-file-list';
 
 const MIN_WIDTH_FOR_COLUMNS = 560;
+const DRAW_DISTANCE = 250;
+/** About the length of a screen transition. */
+const DRAW_DISTANCE_DELAY_MS = 400;
 /** The default keeps the top row in view, which would scroll the list on every sort or filter. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -37,6 +47,16 @@ function useStableHandler<Entry>(handler: (entry: Entry) => void): (entry: Entry
   return useCallback((entry) => handlerRef.current(entry), []);
 }
 
+/** Rows outside the viewport would more than double the first frame's work, so they come later. */
+function useDrawDistance(): number {
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_DISTANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return drawDistance;
+}
+
 function getEntryKey(entry: ListEntry): string {
   return entry.name;
 }
@@ -46,6 +66,7 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
   const { list } = props;
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const drawDistance = useDrawDistance();
   const [hasColumns, setHasColumns] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const handlePress = useStableHandler(list.selectedNames ? list.toggleEntry : props.onOpen);
@@ -95,6 +116,7 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
       <FlashList
         data={list.visibleEntries}
         keyExtractor={getEntryKey}
+        drawDistance={drawDistance}
         renderItem={({ item }) => (
           <EntryRow
             entry={item}

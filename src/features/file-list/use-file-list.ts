@@ -6,7 +6,7 @@ import { sortOrderSetting } from '@/store/schema/file-list';
 import { useBackButton } from '@/ui';
 
 import type { ListEntry } from './list-entry';
-import { filterEntries, indexEntries, sortEntries } from './sort-entries';
+import { filterEntries, indexEntries, sortEntries, type IndexedEntry } from './sort-entries';
 
 /** The sorting, filter and selection of one directory screen. */
 export interface FileListState<Entry> {
@@ -26,6 +26,14 @@ export interface FileListState<Entry> {
 
 type FilterState = [string | null, (filterText: string | null) => void];
 
+/** Outlives a screen, so that returning to a cached directory does not sort it by name again. */
+const indexesByEntries = new WeakMap<ListEntry[], IndexedEntry<ListEntry>[]>();
+
+function getIndexedEntries<Entry extends ListEntry>(entries: Entry[]): IndexedEntry<Entry>[] {
+  if (!indexesByEntries.has(entries)) indexesByEntries.set(entries, indexEntries(entries));
+  return indexesByEntries.get(entries) as IndexedEntry<Entry>[];
+}
+
 /** `entries` must keep its identity between renders. Pass `filter` when it selects `entries`. */
 export function useFileList<Entry extends ListEntry>(
   entries: Entry[] | undefined,
@@ -37,7 +45,7 @@ export function useFileList<Entry extends ListEntry>(
   const [selectedNames, setSelectedNames] = useState<ReadonlySet<string> | null>(null);
   const query = useDeferredValue(filterText ?? '');
 
-  const indexedEntries = useMemo(() => indexEntries(entries ?? []), [entries]);
+  const indexedEntries = useMemo(() => getIndexedEntries(entries ?? []), [entries]);
   const sortedEntries = useMemo(
     () => sortEntries(indexedEntries, sortOrder),
     [indexedEntries, sortOrder],
