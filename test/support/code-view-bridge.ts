@@ -6,7 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 const mockScripts: string[] = [];
 
 jest.mock('react-native-webview', () => {
-  const React = require('react');
+  const React = jest.requireActual('react');
   return {
     WebView({ ref, ...props }) {
       React.useImperativeHandle(ref, () => ({
