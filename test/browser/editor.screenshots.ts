@@ -1,4 +1,5 @@
 import { startHttpServer } from '../../dev/http-server';
+import { matchRequest, startControlledServer } from '../support/controlled-server';
 import {
   getSheet,
   launchEditor,
@@ -106,11 +107,24 @@ test('encodings and refused files @phone', async ({ app, page, captureScreen }) 
   await captureScreen('editor-unencodable');
 });
 
-test('loading and failures @phone', async ({ app, page, captureScreen }) => {
+test('loading @phone', async ({ app, captureScreen }) => {
+  const server = await startControlledServer(app);
+  await app.launch();
+  await app.openSite();
+  const hold = server.holdRequests(matchRequest('OPEN', 'index.php'));
+  await app.pressControl('index.php');
+  await app.getControl('Opening index.php', 'progressbar').waitFor();
+  await captureScreen('editor-loading');
+  hold.release();
+  await server.close();
+});
+
+test('failures @phone', async ({ app, page, captureScreen }) => {
   await launchEditor(app, page, 'index.php');
   await typeAtLineEnd(page, "'Sat'", ' // Summer');
   await app.setDeviceState({ network: 'none' });
   await app.pressControl('Save & Upload');
+  await page.getByText('No network', { exact: true }).waitFor();
   await app.setDeviceState({ network: 'wifi' });
   await expect(page.getByText(/^The upload failed/)).toBeVisible();
   await expect(app.getControl('Log')).toBeHidden();

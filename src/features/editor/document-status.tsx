@@ -38,7 +38,7 @@ export function StatusLine({ label, color }: DocumentStatus) {
       <Text
         variant="metadata"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={color ? 2 : 1}
         maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={{ flexShrink: 1 }}
       >

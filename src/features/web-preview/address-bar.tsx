@@ -53,9 +53,8 @@ export function AddressBar({ url, onSubmit }: AddressBarProps) {
         aria-label="Address"
         placeholder="Enter an address"
         placeholderTextColor={colors.textSecondary}
-        value={typedText ?? url?.replace(/^https?:\/\//, '') ?? ''}
-        onFocus={() => setTypedText(typedText ?? url)}
-        onBlur={() => typedText === url && setTypedText(undefined)}
+        value={typedText ?? url ?? ''}
+        onBlur={() => typedText === '' && setTypedText(undefined)}
         onChangeText={setTypedText}
         onSubmitEditing={submitText}
         selectTextOnFocus

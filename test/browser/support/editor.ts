@@ -22,6 +22,7 @@ export async function launchEditor(app: PreviewApp, page: Page, name: string) {
 
 /** Types at the end of the first line that contains `lineText`. */
 export async function typeAtLineEnd(page: Page, lineText: string, text: string) {
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await page
     .locator('.cm-line', { hasText: lineText })
     .first()

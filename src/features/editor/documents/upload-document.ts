@@ -1,5 +1,6 @@
 import type { DocumentRow } from '@/store/schema/editor';
 
+import { getProblem } from '../editor-error';
 import { replaceContent } from './buffers';
 import { describeConflict, mergeSides, type ConflictSides } from './conflict';
 import { getRemoteTarget, setBase, type RemoteTarget } from './document-rows';
@@ -121,7 +122,8 @@ export async function uploadDocument(context: EditorContext, id: string): Promis
     updateDocumentState(context, id, { upload });
     return result;
   } catch (error) {
-    updateDocumentState(context, id, { upload: 'failed' });
+    const hasStarted = getProblem(error)?.code !== 'unencodable';
+    updateDocumentState(context, id, { upload: hasStarted ? 'failed' : undefined });
     throw error;
   }
 }

@@ -34,7 +34,7 @@ export function HeaderActions({ row, actions, onGoToLine }: HeaderActionsProps) 
   const versions = useEarlierVersions();
   const { buffer, upload, isAwaitingAnswer } = useDocumentState(row.id);
   const [isWrapped, setIsWrapped] = useSetting(wordWrapSetting);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   if (!buffer) return null;
 
   const target = getRemoteTarget(context, row);
@@ -90,7 +90,7 @@ export function HeaderActions({ row, actions, onGoToLine }: HeaderActionsProps) 
         <Button
           isCompact
           label="Save & Upload"
-          icon={width >= MIN_ICON_WINDOW_WIDTH ? CloudUpload : undefined}
+          icon={width / fontScale >= MIN_ICON_WINDOW_WIDTH ? CloudUpload : undefined}
           isBusy={upload === 'running' && !isAwaitingAnswer}
           isDisabled={!isUnsent && upload !== 'running'}
           onPress={() => void actions.uploadEdits(row.id)}

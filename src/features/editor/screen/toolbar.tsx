@@ -4,7 +4,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,8 @@ import { createStyles, HEADER_FONT_SCALE, IconButton, MIN_TOUCH_SIZE, Text, Touc
 
 import { getEncodingName } from '../encoding-names';
 import type { ViewLink } from './view-link';
+
+const MIN_ENCODING_WINDOW_WIDTH = 360;
 
 interface PositionProps {
   link: ViewLink;
@@ -22,6 +24,7 @@ interface PositionProps {
 function Position({ link, encoding, onGoToLine }: PositionProps) {
   const styles = useStyles();
   const cursor = useStore(link.status, (status) => status.cursor);
+  const hasRoomForEncoding = useWindowDimensions().width >= MIN_ENCODING_WINDOW_WIDTH;
   const position = `Ln ${cursor?.lineNumber ?? 1}, Col ${cursor?.columnNumber ?? 1}`;
   return (
     <Touchable
@@ -36,7 +39,7 @@ function Position({ link, encoding, onGoToLine }: PositionProps) {
         numberOfLines={1}
         maxFontSizeMultiplier={HEADER_FONT_SCALE}
       >
-        {`${position} · ${getEncodingName(encoding)}`}
+        {hasRoomForEncoding ? `${position} · ${getEncodingName(encoding)}` : position}
       </Text>
     </Touchable>
   );
