@@ -58,7 +58,7 @@ test('files of the same name have separate working copies', async () => {
 });
 
 test('the edit counts as uploaded only when the server confirms', async () => {
-  const hold = editor.server.holdRequests(matchRequest('EXTENDED'));
+  const hold = editor.server.holdRequests(matchRequest('posix-rename@openssh.com'));
   const upload = uploadEdits();
   await hold.waitUntilHeld();
   expect(document.isUnsent()).toBe(true);
@@ -69,7 +69,7 @@ test('the edit counts as uploaded only when the server confirms', async () => {
 });
 
 test('text typed during an upload stays as a draft', async () => {
-  const hold = editor.server.holdRequests(matchRequest('EXTENDED'));
+  const hold = editor.server.holdRequests(matchRequest('posix-rename@openssh.com'));
   const upload = uploadEdits();
   await hold.waitUntilHeld();
   document.replaceText('two', 'TWO');
