@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { startHttpServer } from '../../dev/http-server';
 import { readEditorContent, replaceEditorText } from '../support/code-view-bridge';
@@ -101,7 +100,7 @@ test('an edit made offline shows on the Sites screen and opens from there', asyn
 describe('leaving a file with a draft', () => {
   beforeEach(async () => {
     await editHomePage(await createApp({ protocols: ['ftp'] }));
-    await act(async () => router.back());
+    await pressControl('Back');
   });
 
   test('stays in the editor after Cancel', async () => {
