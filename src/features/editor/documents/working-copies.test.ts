@@ -60,14 +60,16 @@ describe('a draft', () => {
   });
 
   test('reports a failed write, and is complete after the next one', async () => {
-    const writeFile = jest.spyOn(editor.fileSystem, 'writeFile');
-    writeFile.mockRejectedValue(new EngineError('local_disk_full', ''));
-    await waitFor(() => expect(document.getState().draftError).toBeDefined(), WAIT_OPTIONS);
-    writeFile.mockRestore();
+    const writes = ['writeFile', 'writeRange'].map((name) =>
+      jest.spyOn(editor.fileSystem, name).mockRejectedValue(new EngineError('local_disk_full', '')),
+    );
     document.replaceText('two', 'TWO');
+    await waitFor(() => expect(document.getState().draftError).toBeDefined(), WAIT_OPTIONS);
+    writes.forEach((write) => write.mockRestore());
+    document.replaceText('three', '3');
     await editor.relaunch();
 
-    expect(await reopenText()).toBe('ONE\nTWO\nthree\n');
+    expect(await reopenText()).toBe('ONE\nTWO\n3\n');
   });
 
   test.each([
