@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { startHttpServer } from '../../dev/http-server';
 import { readEditorContent, replaceEditorText } from '../support/code-view-bridge';
@@ -146,7 +146,12 @@ describe('Web Preview', () => {
   });
 
   test('gets a new web view, with an empty cache, after an upload', async () => {
-    await editHomePage(await createApp({ protocols: ['ftp'], window: 'tablet' }));
+    const app = await createApp({ protocols: ['ftp'], window: 'tablet' });
+    await app.launch();
+    // The sidebar and the list both show the site.
+    fireEvent.press((await screen.findAllByRole('button', { name: app.sites[0].name }))[0]);
+    await pressControl('index.html');
+    await replaceEditorText(OLD_HEADING, NEW_HEADING);
     await pressControl('Preview');
     const oldFrame = getFrame();
     await pressControl('Save & Upload');

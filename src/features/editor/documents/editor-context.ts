@@ -11,7 +11,7 @@ import { createContentStore, type ContentStore } from '../storage/content-store'
 import type { Conflict, ConflictChoice } from './conflict';
 import type { TextBuffer } from './text-buffer';
 
-export interface EditorDependencies {
+interface EditorDependencies {
   store: AppStore;
   fileSystem: FileSystem;
   library: LocalLibrary;

@@ -11,7 +11,7 @@ import { replaceRemoteFile, type Replacement } from './replace-remote-file';
 
 const MAX_DIFF_ROW_COUNT = 200;
 
-export interface VersionComparison {
+interface VersionComparison {
   /** Null when the file is no longer on the server. */
   serverHash: string | null;
   /** From the server's content to the version. Null when either is not text. */

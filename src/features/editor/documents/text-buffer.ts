@@ -10,7 +10,7 @@ import { readViewState, writeViewState } from '../storage/view-state-file';
 import { mapLineEndings, parseContent, serializeText } from '../text/line-endings';
 import { decodeTextFile, encodeTextFile, type EncodingChoice } from '../text/text-file';
 
-export interface BufferSnapshot {
+interface BufferSnapshot {
   bytes: Uint8Array;
   /** Call when `bytes` are stored. Edits made since the snapshot remain as the draft. */
   markSaved(savedHash: string): Promise<void>;

@@ -17,7 +17,7 @@ import { replaceRemoteFile, type Replacement } from './replace-remote-file';
 import { saveRemoteCopy } from './save-copy';
 import { saveDocument, writeLocalFile, type SaveResult } from './save-document';
 
-export type UploadResult =
+type UploadResult =
   | { outcome: 'uploaded'; replacement: Replacement; healthCheck: HealthCheck | null }
   | Exclude<SaveResult, { outcome: 'saved' }>;
 

@@ -11,7 +11,7 @@ export interface Draft {
 }
 
 /** A draft as JSON Lines, so that a keystroke appends a few bytes whatever the file's size. */
-export interface DraftJournal {
+interface DraftJournal {
   appendChange(change: unknown): void;
   replaceDraft(draft: Draft): void;
   /** Resolves when every call so far has been written or has reported its failure. */

@@ -6,7 +6,7 @@ import { applyHunks, getHunks, type Hunk } from './line-diff';
 
 const LINE_BREAK = /\r\n?|\n/g;
 
-export interface LineEndings {
+interface LineEndings {
   /** The most frequent ending, which new lines get. */
   dominant: string;
   /** The ending of each line but the last. Null when all are `dominant`. */
