@@ -86,6 +86,18 @@ test('the image and the video appended to a JPEG lose their coordinates', async 
   expect(hasLocationBytes(await removeLocation(motionPhoto))).toBe(false);
 });
 
+test.each(['exif:GPSLatitude', 'xmp:GPSLatitude', 'Raw profile type exif'])(
+  'the PNG text chunk %s loses its coordinates',
+  async (keyword) => {
+    const chunk = createBox('tEXt', `${keyword}\0`, '51,30.7654321N', 'CRC_');
+    // The length of a chunk excludes the length field, the type and the CRC.
+    chunk.writeUInt32BE(chunk.length - 12);
+    const photo = await createPhoto({ format: 'png' });
+    const content = Buffer.concat([photo.subarray(0, -12), chunk, photo.subarray(-12)]);
+    expect(hasLocationBytes(await removeLocation(content))).toBe(false);
+  },
+);
+
 test('a video loses the coordinates that Android and iOS write', async () => {
   expect(hasLocationBytes(await removeLocation(createVideo()))).toBe(false);
 });
