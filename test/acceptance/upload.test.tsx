@@ -76,7 +76,7 @@ test('a directory and a file from Local Files are uploaded together', async () =
   const app = await openUploadSheet({ localFiles });
 
   await pressControl('Local Files');
-  await pressControl('Select all');
+  await pressEnabledControl('Select all');
   await pressControl('Add 2 items');
   await pressEnabledControl('Upload 2 items');
 

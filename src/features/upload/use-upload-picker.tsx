@@ -67,7 +67,10 @@ export function useUploadPicker(): (target: UploadTarget) => void {
     const answer = captures.length > 0 ? await askAboutCaptures(dialogs, captures) : 'discard';
     if (answer === undefined) return false;
     if (answer === 'save') {
-      for (const { path, name } of captures) await library.addEntry(path, name);
+      for (const capture of captures) {
+        await library.addEntry(capture.path, capture.name);
+        await draft.removeItems([capture]);
+      }
       showToast({ tone: 'success', title: 'Saved to Local Files' });
     }
     await draft.removeItems(items);

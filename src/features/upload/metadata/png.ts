@@ -12,7 +12,7 @@ const TEXT_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 /** A private ancillary type, which decoders skip. */
 const PADDING_TYPE = 'paDd';
 const XMP_KEYWORD = 'XML:com.adobe.xmp\0';
-/** ImageMagick stores Exif and XMP blocks as hexadecimal text, and single tags as `exif:GPSLatitude`. */
+/** ImageMagick stores Exif and XMP as hexadecimal text, and each tag in a chunk of its own. */
 const ENCODED_METADATA_KEYWORD = /^(Raw profile type (exif|xmp|app1)\0|[\w:-]*GPS)/i;
 
 interface Chunk {

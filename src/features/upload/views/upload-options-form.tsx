@@ -32,14 +32,16 @@ function QualityRow({
         JPEG quality
       </Text>
       <View style={styles.qualityControl}>
-        <Slider
-          label="JPEG quality"
-          value={quality}
-          min={40}
-          max={BEST_QUALITY}
-          step={5}
-          onChange={onChange}
-        />
+        <View style={styles.slider}>
+          <Slider
+            label="JPEG quality"
+            value={quality}
+            min={40}
+            max={BEST_QUALITY}
+            step={5}
+            onChange={onChange}
+          />
+        </View>
         <Text color="textSecondary" style={styles.qualityValue}>
           {quality === BEST_QUALITY ? 'Best' : `${quality}%`}
         </Text>
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   qualityLabel: { flexGrow: 1 },
-  qualityControl: { flexGrow: 3, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  slider: { flex: 1 },
+  qualityControl: { flexGrow: 3, width: 140, flexDirection: 'row', alignItems: 'center', gap: 4 },
   qualityValue: { minWidth: 40, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
