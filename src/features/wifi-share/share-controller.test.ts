@@ -21,6 +21,7 @@ function setUp(settings = new Map()) {
     },
     connectivity: createStore(() => ({ isConnected: true, isWifi: true })),
     lifecycle: createStore(() => ({ appState: 'active' })),
+    vault: createStore(() => ({ isLocked: false })),
     cryptography: {
       getRandomBytes: async (length) => Uint8Array.from({ length }, (_, index) => index),
       hashPassword: async (text) => btoa(text),
@@ -102,6 +103,14 @@ test('closes a server that was still starting when the app went to the backgroun
   await flushPromises();
   expect(server.close).toHaveBeenCalledTimes(1);
   expect(getStatus()).toEqual({ phase: 'stopped', reason: 'background' });
+});
+
+test('closes the server when the app is locked', async () => {
+  const { controller, vault, server } = setUp();
+  await controller.startSharing();
+  vault.setState({ isLocked: true });
+  await flushPromises();
+  expect(server.close).toHaveBeenCalledTimes(1);
 });
 
 test('keeps sharing while a system alert makes the app inactive', async () => {

@@ -20,7 +20,7 @@ import {
 } from './share-password';
 
 export type StopReason =
-  'background' | 'network_change' | 'no_address' | 'ports_busy' | 'start_failed';
+  'background' | 'locked' | 'network_change' | 'no_address' | 'ports_busy' | 'start_failed';
 
 export type ShareStatus =
   | { phase: 'stopped'; reason?: StopReason }
@@ -39,6 +39,7 @@ export interface ShareControllerDependencies {
   engine: Pick<ProtocolEngine, 'getInterfaceAddresses' | 'startShareServer'>;
   connectivity: Observable<Connectivity>;
   lifecycle: Observable<Lifecycle>;
+  vault: Observable<{ isLocked: boolean }>;
   cryptography: PasswordCryptography;
   library: Pick<LocalLibrary, 'getAbsolutePath' | 'notifyChange'>;
   store: Pick<AppStore, 'getSetting' | 'setSetting'>;
@@ -65,16 +66,20 @@ export class ShareController {
 
   constructor(private readonly dependencies: ShareControllerDependencies) {}
 
-  /** Stops sharing in the background and on another network. Returns the cleanup function. */
+  /** Stops sharing in the background, on locking and on another network. Returns its cleanup. */
   watchDevice(): () => void {
-    const { lifecycle, connectivity } = this.dependencies;
+    const { lifecycle, connectivity, vault } = this.dependencies;
     const unsubscribeLifecycle = lifecycle.subscribe(({ appState }) => {
       if (appState === 'background') void this.stopSharing('background');
     });
     const unsubscribeConnectivity = connectivity.subscribe(
       () => void this.stopSharing('network_change'),
     );
+    const unsubscribeVault = vault.subscribe(({ isLocked }) => {
+      if (isLocked) void this.stopSharing('locked');
+    });
     return () => {
+      unsubscribeVault();
       unsubscribeLifecycle();
       unsubscribeConnectivity();
       void this.stopSharing();

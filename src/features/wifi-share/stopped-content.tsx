@@ -10,6 +10,7 @@ import type { StopReason } from './share-controller';
 
 const STOP_MESSAGES: Record<StopReason, string> = {
   background: 'Sharing stopped when you left the app.',
+  locked: 'Sharing stopped when the app was locked.',
   network_change: 'Sharing stopped because the network changed.',
   no_address: "This Wi-Fi network hasn't given the device an address. Rejoin it and try again.",
   ports_busy: 'Other apps are using the ports for sharing. Close them and try again.',
@@ -18,7 +19,7 @@ const STOP_MESSAGES: Record<StopReason, string> = {
 const DOT_OPACITIES = [0.25, 0.5, 1, 0.5, 0.25];
 
 export function StopNotice({ reason }: { reason: StopReason }) {
-  const isFailure = reason !== 'background' && reason !== 'network_change';
+  const isFailure = !['background', 'locked', 'network_change'].includes(reason);
   return (
     <Banner
       icon={isFailure ? CircleAlert : CirclePause}

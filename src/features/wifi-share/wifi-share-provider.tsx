@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useLocalLibrary } from '@/features/local-library';
+import { useVault } from '@/features/master-password';
 import { usePlatform } from '@/platform';
 import { useAppStore } from '@/store';
 
@@ -22,8 +23,10 @@ export function WifiShareProvider({ children }: { children: ReactNode }) {
   const { cryptography } = security;
   const library = useLocalLibrary();
   const store = useAppStore();
+  const vault = useVault().state;
   const [controller] = useState(
-    () => new ShareController({ engine, connectivity, lifecycle, cryptography, library, store }),
+    () =>
+      new ShareController({ engine, connectivity, lifecycle, vault, cryptography, library, store }),
   );
   const isRunning = useStore(controller.state, ({ status }) => status.phase === 'running');
 
