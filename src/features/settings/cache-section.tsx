@@ -26,7 +26,7 @@ export function CacheSection() {
     const isConfirmed = await dialogs.confirmAction({
       title: 'Clear the cache?',
       message:
-        "This deletes cached listings, copies of server files and their earlier versions. Local Files and edits that aren't uploaded yet stay.",
+        "This deletes cached listings and copies of server files. Local Files, earlier versions and edits that aren't uploaded yet stay.",
       confirmLabel: 'Clear',
       isDestructive: true,
     });
