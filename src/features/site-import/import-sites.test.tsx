@@ -50,6 +50,16 @@ test('the source file is not left in Local Files', async () => {
   await waitFor(() => expect(app.localFiles.listNames()).toEqual([]));
 });
 
+test('a copy of the source file in a subdirectory of Local Files is deleted', async () => {
+  const app = await createApp();
+  app.localFiles.writeFile('Mail/export.xml', FILEZILLA_FILE);
+  await chooseFile(app, FILEZILLA_FILE);
+
+  await pressControl('Import 3 sites');
+
+  await waitFor(() => expect(app.localFiles.listNames('Mail')).toEqual([]));
+});
+
 test('a damaged file gets a message', async () => {
   await chooseFile(await createApp(), FILEZILLA_FILE.slice(0, 300));
 

@@ -61,14 +61,17 @@ async function deleteLocalCopies(
   { platform: { fileSystem }, library }: ImportContext,
   files: ExternalFile[],
 ) {
-  const entries = await listLocalEntries({ fileSystem, library }, '');
   let deletedCount = 0;
   for (const file of files) {
-    if (!entries.some(({ name, type }) => name === file.name && type === 'file')) continue;
-    const localHash = await fileSystem.hashFile(library.getAbsolutePath(file.name));
-    if (localHash !== (await fileSystem.hashFile(file.path))) continue;
-    await library.deleteEntry(file.name);
-    deletedCount += 1;
+    const byteCount = (await fileSystem.getFileStatus(file.path))?.size;
+    const contentHash = await fileSystem.hashFile(file.path);
+    const entries = await listLocalEntries({ fileSystem, library }, '', true);
+    for (const { path, type, size } of entries) {
+      if (type !== 'file' || size !== byteCount) continue;
+      if ((await fileSystem.hashFile(library.getAbsolutePath(path))) !== contentHash) continue;
+      await library.deleteEntry(path);
+      deletedCount += 1;
+    }
   }
   return deletedCount;
 }
