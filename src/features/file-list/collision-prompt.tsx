@@ -20,7 +20,7 @@ interface CollisionPromptProps {
 }
 
 function CollisionPrompt({ collision, directoryName, onClose }: CollisionPromptProps) {
-  const { name, isDirectory, canReplace, remainingCount } = collision;
+  const { name, isDirectory, canReplace, canKeepBoth, remainingCount } = collision;
   const [appliesToAll, setAppliesToAll] = useState(false);
   const selectChoice = (choice: CollisionChoice) => () => onClose({ choice, appliesToAll });
   const mergeNote =
@@ -44,7 +44,7 @@ function CollisionPrompt({ collision, directoryName, onClose }: CollisionPromptP
         </Card>
       )}
       <View style={{ gap: 8 }}>
-        <Button label="Keep both" onPress={selectChoice('keep_both')} />
+        {canKeepBoth && <Button label="Keep both" onPress={selectChoice('keep_both')} />}
         <Button label="Skip" variant="secondary" onPress={selectChoice('skip')} />
         {canReplace && (
           <Button label="Replace" variant="danger" onPress={selectChoice('replace')} />

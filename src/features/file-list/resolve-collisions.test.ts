@@ -41,6 +41,18 @@ test('asks again when "replace all" meets a directory of the same name as a file
   );
 });
 
+test('"keep both" for all does not number a dotfile on a server', async () => {
+  const files = createFiles('a.php', '.env');
+  const askUser = createAnswer('skip').mockResolvedValueOnce({
+    choice: 'keep_both',
+    appliesToAll: true,
+  });
+
+  const options = { items: files, existingItems: files, isRemote: true };
+
+  expect(await getTargetNames(options, askUser)).toEqual(['a (1).php']);
+});
+
 test('a new name does not take the name of a later item', async () => {
   const options = { items: createFiles('a.jpg', 'a (1).jpg'), existingItems: createFiles('a.jpg') };
 

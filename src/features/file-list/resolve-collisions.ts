@@ -7,6 +7,8 @@ export interface Collision {
   isDirectory: boolean;
   /** False when a file would replace a directory, or the reverse. */
   canReplace: boolean;
+  /** False when a numbered name would expose the item. */
+  canKeepBoth: boolean;
   /** Number of collisions after this one. */
   remainingCount: number;
 }
@@ -35,6 +37,13 @@ export interface CollisionOptions<Item> {
   getNameKey?: (name: string) => string;
   /** True where directories cannot be merged, as in a move. */
   canReplaceFilesOnly?: boolean;
+  /** True when the target directory is on a server. */
+  isRemote?: boolean;
+}
+
+/** A web server's deny rule for a name such as `.env` or `.git` does not cover `.env (1)`. */
+export function canCopyOnServer(name: string): boolean {
+  return !name.startsWith('.');
 }
 
 /** Resolves with the items that were not skipped, or with undefined when the user cancels. */
@@ -67,8 +76,12 @@ export async function resolveCollisions<Item extends NamedItem>(
   }
 
   async function getChoice(collision: Collision) {
-    const isStandingChoiceValid = standingChoice !== 'replace' || collision.canReplace;
-    if (standingChoice && isStandingChoiceValid) return standingChoice;
+    const isOffered = {
+      replace: collision.canReplace,
+      keep_both: collision.canKeepBoth,
+      skip: true,
+    };
+    if (standingChoice && isOffered[standingChoice]) return standingChoice;
     const answer = await askUser(collision);
     if (answer?.appliesToAll) standingChoice = answer.choice;
     return answer?.choice;
@@ -84,7 +97,14 @@ export async function resolveCollisions<Item extends NamedItem>(
     else {
       const isSameKind = existing.isDirectory === isDirectory;
       const canReplace = isSameKind && !(isDirectory && options.canReplaceFilesOnly);
-      const choice = await getChoice({ name, isDirectory, canReplace, remainingCount });
+      const canKeepBoth = !options.isRemote || canCopyOnServer(name);
+      const choice = await getChoice({
+        name,
+        isDirectory,
+        canReplace,
+        canKeepBoth,
+        remainingCount,
+      });
       if (choice === undefined) return undefined;
       if (choice === 'replace') assignName(item, existing.name, true);
       if (choice === 'keep_both') assignFreeName(item);
