@@ -15,11 +15,14 @@ import { describeItemCount } from './describe-selection';
 import { prepareBatch, removeOutputs } from './prepare-batch';
 import { askAboutCaptures, confirmPartialUpload } from './prompts';
 import { createUploadDraft, type UploadDraft } from './upload-draft';
+import type { PickedEntry } from './upload-item';
 import { UploadSheet, type SheetAction } from './views/upload-sheet';
 
 interface UploadTarget {
   bookmarkId: string;
   path: string;
+  /** Selected when the sheet opens. */
+  entries?: PickedEntry[];
 }
 
 export function useUploadPicker(): (target: UploadTarget) => void {
@@ -94,6 +97,7 @@ export function useUploadPicker(): (target: UploadTarget) => void {
 
   async function runUpload(target: UploadTarget) {
     const draft = createUploadDraft(platform);
+    await draft.addEntries(target.entries ?? []).catch(showError);
     let isSettled = false;
     while (!isSettled) {
       try {
