@@ -27,6 +27,7 @@ export async function startHttpServer(
 
 export function createStaticHandler(rootDirectory: string): RequestListener {
   const serveFile = serveStatic(rootDirectory);
-  return (request, response) =>
+  return (request, response) => {
     serveFile(request, response, () => response.writeHead(404).end('Not found'));
+  };
 }

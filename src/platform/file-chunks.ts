@@ -30,7 +30,7 @@ export function writeFileChunk(
 export async function receiveFile(readChunk: ReadChunk): Promise<ArrayBuffer> {
   const chunks: Uint8Array<ArrayBuffer>[] = [];
   for (;;) {
-    const chunk = fromBase64(await readChunk(chunks.length)) as Uint8Array<ArrayBuffer>;
+    const chunk = fromBase64(await readChunk(chunks.length));
     chunks.push(chunk);
     if (chunk.length < CHUNK_BYTE_COUNT) return new Blob(chunks).arrayBuffer();
   }

@@ -1,4 +1,4 @@
-import type { Row as TinyBaseRow, Store, Value as TinyBaseValue } from 'tinybase/store';
+import type { Store, Value as TinyBaseValue } from 'tinybase/store';
 
 import type { SettingDefinition, TableDefinition } from './definitions';
 
@@ -49,7 +49,7 @@ export function createAppStore(store: Store, flushChanges: () => Promise<void>):
 
   function setRow<Row extends Identified>(table: TableDefinition<Row>, row: Row) {
     invalidateRow(table.name, row.id);
-    store.setRow(table.name, row.id, { ...row } as TinyBaseRow);
+    store.setRow(table.name, row.id, { ...row });
   }
 
   return {

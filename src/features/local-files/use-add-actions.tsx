@@ -43,7 +43,7 @@ export function useAddActions(directory: string, startSelection: () => void): Ad
           : 'Enter a web address, such as example.com/menu.pdf.',
     });
     const url = text === undefined ? null : normalizeDownloadUrl(text);
-    if (url) await transfers.downloadUrl({ url, localDirectory: directory });
+    if (url) transfers.downloadUrl({ url, localDirectory: directory });
   }
 
   async function importCapture({ library }: ActionContext) {

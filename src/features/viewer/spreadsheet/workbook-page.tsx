@@ -18,25 +18,26 @@ interface WorkbookPageProps extends DomFileProps, GridProps, WorkbookOptions {
 export default function WorkbookPage(props: WorkbookPageProps) {
   const [sheets, setSheets] = useState<Sheet[]>([]);
 
-  const openWorkbook = useEffectEvent(async () => {
-    try {
-      const loadedSheets = readWorkbook(await receiveFile(props.readChunk), props);
-      setSheets(loadedSheets);
-      props.onLoad(
-        loadedSheets.map(({ name, rowCount, columnCount, isTruncated }) => ({
-          name,
-          rowCount,
-          columnCount,
-          isTruncated,
-        })),
-      );
-    } catch (error) {
-      props.onFailure(isEncryptionError(error) ? 'encrypted' : 'damaged');
-    }
+  function showSheets(loadedSheets: typeof sheets) {
+    setSheets(loadedSheets);
+    props.onLoad(
+      loadedSheets.map(({ name, rowCount, columnCount, isTruncated }) => ({
+        name,
+        rowCount,
+        columnCount,
+        isTruncated,
+      })),
+    );
+  }
+
+  const openWorkbook = useEffectEvent(() => {
+    receiveFile(props.readChunk)
+      .then((content) => showSheets(readWorkbook(content, props)))
+      .catch((error) => props.onFailure(isEncryptionError(error) ? 'encrypted' : 'damaged'));
   });
   useEffect(() => {
     restrictPage({ isZoomable: false });
-    void openWorkbook();
+    openWorkbook();
   }, []);
 
   const sheet = sheets.at(props.sheetIndex);

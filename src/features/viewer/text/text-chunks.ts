@@ -7,7 +7,6 @@ import { findFirstRowStart, splitRows, type RowRange } from './split-lines';
 const MAX_CHUNK_ROW_COUNT = 2000;
 const EDGE_BYTE_COUNT = 64;
 /** ANSI color sequences, line endings and other control characters except tab. */
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE_PATTERN = /\x1b\[[\d;]*[A-Za-z]|[\x00-\x08\x0a-\x1f\x7f]/g;
 
 export interface TextRow {
