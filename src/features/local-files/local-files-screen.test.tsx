@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { createVideo, hasLocationBytes } from '../../../test/support/media-samples';
 import {
   createApp,
   longPressControl,
@@ -156,8 +157,24 @@ test('uploads a file to the chosen directory of a site', async () => {
   await pressControl('uploads');
   await screen.findByText('No folders here');
   await pressControl('Upload here');
+  await pressControl('Upload 1 file');
 
   await waitFor(() => expect(app.website.readText('uploads/notes.txt')).toBe('notes'));
+});
+
+test('uploads a video without its location', async () => {
+  const app = await openLocalFiles({ 'tour.mp4': createVideo() }, { protocols: ['ftp'] });
+
+  await pressControl('Actions for tour.mp4');
+  await pressControl('Upload');
+  await pressControl(app.sites[0].name);
+  await pressControl('uploads');
+  await screen.findByText('No folders here');
+  await pressControl('Upload here');
+  await pressControl('Upload 1 video');
+
+  await screen.findByText('Uploaded tour.mp4');
+  expect(hasLocationBytes(fs.readFileSync(app.website.getPath('uploads/tour.mp4')))).toBe(false);
 });
 
 test('downloads an address typed with its scheme into the directory', async () => {

@@ -4,7 +4,7 @@ import { formatAddress } from '@/features/connections';
 import { describeEntries } from '@/features/file-list';
 import type { LocalEntry } from '@/features/local-library';
 import { useRemoteDirectoryPicker } from '@/features/remote-browser';
-import { useTransferActions } from '@/features/transfers';
+import { useUploadPicker } from '@/features/upload';
 import { useAppStore } from '@/store';
 import { bookmarksTable, type Bookmark } from '@/store/schema/bookmarks';
 import { Card, Row, SheetHeading } from '@/ui';
@@ -43,10 +43,10 @@ async function pickSite({ dialogs, navigator }: ActionContext, bookmarks: Bookma
   ));
 }
 
-/** Returns the action that asks for a site and a directory, then queues the upload. */
+/** Returns the action that asks for a site and a directory, then shows the upload options. */
 export function useSiteUpload(): (context: ActionContext, entries: LocalEntry[]) => Promise<void> {
   const store = useAppStore();
-  const transfers = useTransferActions();
+  const showUploadPicker = useUploadPicker();
   const pickRemoteDirectory = useRemoteDirectoryPicker();
 
   return async (context, entries) => {
@@ -58,11 +58,11 @@ export function useSiteUpload(): (context: ActionContext, entries: LocalEntry[])
       confirmLabel: 'Upload here',
     });
     if (remoteDirectory === undefined) return;
-    const sources = entries.map(({ path, type }) => ({
+    const pickedEntries = entries.map(({ path }) => ({
       name: getBaseName(path),
-      localPath: context.library.getAbsolutePath(path),
-      isDirectory: type === 'dir',
+      path: context.library.getAbsolutePath(path),
+      origin: 'local' as const,
     }));
-    await transfers.uploadEntries({ bookmarkId: bookmark.id, remoteDirectory, sources });
+    showUploadPicker({ bookmarkId: bookmark.id, path: remoteDirectory, entries: pickedEntries });
   };
 }
