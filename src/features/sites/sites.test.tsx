@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { matchRequest } from '../../../test/support/controlled-server';
 import { createApp, openSite, pressControl, typeText } from '../../../test/support/render-app';
+import { createSiteApp, runDirectoryAction } from '../../../test/support/render-site';
 import { chooseSiteAction, fillFields, saveSite } from '../../../test/support/site-actions';
 
 jest.mock('expo-clipboard');
@@ -29,6 +31,25 @@ test('a duplicate has its own login, which survives deleting the original', asyn
   await openSite({ ...site, name: `${site.name} (1)` });
 
   expect(screen.getByRole('button', { name: 'index.html' })).toBeVisible();
+});
+
+test('deleting a site warns about its unfinished upload', async () => {
+  const app = await createSiteApp();
+  app.localFiles.writeFile('menu.txt', 'Menu');
+  app.server.refuseRequests(matchRequest('OPEN'));
+  await app.browseSite();
+  await runDirectoryAction('Upload');
+  await pressControl('Local Files');
+  await pressControl('menu.txt', 'checkbox');
+  await pressControl('Add 1 item');
+  await screen.findByRole('button', { name: 'Upload 1 file', disabled: false });
+  await pressControl('Upload 1 file');
+  await screen.findByText("Couldn't upload menu.txt");
+  await act(async () => jest.requireActual('expo-router').router.dismissTo('/'));
+
+  await chooseSiteAction(app.sites[0].name, 'Delete');
+
+  expect(await screen.findByText(/1 unfinished upload/)).toBeVisible();
 });
 
 test('a site moves to a new folder', async () => {

@@ -19,8 +19,9 @@ import {
 import { useUnsentEditCount } from '@/features/editor';
 import { useVault } from '@/features/master-password';
 import { useNavigator } from '@/features/navigation';
-import { useAppStore } from '@/store';
+import { useAppStore, useRows } from '@/store';
 import { bookmarksTable, type Bookmark } from '@/store/schema/bookmarks';
+import { transfersTable } from '@/store/schema/transfers';
 import { ErrorText, formatCount, showToast, useDialogs } from '@/ui';
 
 import { getGroupNames } from './site-list-items';
@@ -31,6 +32,18 @@ function UnsentEditWarning({ bookmarkId }: { bookmarkId: string }) {
   if (fileCount === 0) return null;
   const files = formatCount(fileCount, 'file');
   return <ErrorText>{`Your edits to ${files} aren't uploaded yet, and will be lost.`}</ErrorText>;
+}
+
+/** The queue can hold the only copy of a photo or video from the camera. */
+function UnfinishedUploadWarning({ bookmarkId }: { bookmarkId: string }) {
+  const uploadCount = useRows(transfersTable).filter(
+    (row) => row.bookmarkId === bookmarkId && row.direction === 'up' && row.state !== 'done',
+  ).length;
+  if (uploadCount === 0) return null;
+  const uploads = formatCount(uploadCount, 'unfinished upload');
+  return (
+    <ErrorText>{`This also deletes ${uploads}, with anything you shot just to upload.`}</ErrorText>
+  );
 }
 
 /** Returns a function that shows the actions for a site. */
@@ -92,7 +105,12 @@ export function useSiteMenu(): (bookmark: Bookmark) => void {
       title: `Delete ${name}?`,
       message:
         'The site and its saved login are removed from this device. Its files on the server stay.',
-      details: <UnsentEditWarning bookmarkId={id} />,
+      details: (
+        <>
+          <UnsentEditWarning bookmarkId={id} />
+          <UnfinishedUploadWarning bookmarkId={id} />
+        </>
+      ),
       confirmLabel: 'Delete site',
       isDestructive: true,
     });
