@@ -21,17 +21,15 @@ function createAppProject(platform, testMatch) {
   };
 }
 
-const SCREEN_AND_ADAPTER_TESTS = [
-  '<rootDir>/{src,test/acceptance}/**/*.test.tsx',
-  '<rootDir>/src/platform/native/**/*.test.ts',
-];
+// Feature code has no platform branches, so its other tests run under one preset only.
+const BOTH_PLATFORM_TESTS = ['<rootDir>/{src/platform,src/ui,test/acceptance}/**/*.test.{ts,tsx}'];
 
 module.exports = {
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     engineProject,
-    createAppProject('ios', [...SCREEN_AND_ADAPTER_TESTS, '<rootDir>/src/**/*.test.ts']),
-    createAppProject('android', SCREEN_AND_ADAPTER_TESTS),
+    createAppProject('ios', [...BOTH_PLATFORM_TESTS, '<rootDir>/src/**/*.test.{ts,tsx}']),
+    createAppProject('android', BOTH_PLATFORM_TESTS),
   ],
 };

@@ -12,7 +12,6 @@ import {
 } from '../../../../test/support/render-site';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('react-native-webview', () => require('@expo/dom-webview'));
 
 const findRow = (name) => screen.findByRole('button', { name });
 const queryRow = (name) => screen.queryByRole('button', { name });
