@@ -28,5 +28,5 @@ export * from './theme';
 export * from './tile';
 export * from './toast';
 export * from './touchable';
-export * from './use-back-button';
+export { useBackButton } from './use-back-button';
 export * from './use-is-tablet';

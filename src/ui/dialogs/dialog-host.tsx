@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { useBackButton } from '../use-back-button';
+import { IsCoveredContext, useBackButton } from '../use-back-button';
 import { useIsTablet } from '../use-is-tablet';
 import type { OpenSheet } from './dialog-stack';
 import { useDialogContext } from './dialogs';
@@ -45,7 +45,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       <View aria-hidden={topSheet !== undefined} collapsable={false} style={styles.fill}>
-        {children}
+        <IsCoveredContext value={topSheet !== undefined}>{children}</IsCoveredContext>
       </View>
       {sheets.map((sheet) => (
         <SheetLayer key={sheet.id} sheet={sheet} isTop={sheet === topSheet} />
