@@ -23,6 +23,12 @@ const SUSPENSION_DELAY_MS = 5000;
 
 type RemoteChangeListener = (bookmarkId: string, directoryPath: string) => void;
 
+export interface RemoteMove {
+  bookmarkId: string;
+  sourcePath: string;
+  targetPath: string;
+}
+
 export interface ConnectionTest extends Pick<SessionRequest, 'site' | 'signal' | 'onLogLine'> {
   credential: Credential | undefined;
 }
@@ -39,6 +45,9 @@ export interface Connections {
   /** Call it after any write, so that listings of `directoryPath` refresh. */
   notifyRemoteChange(bookmarkId: string, directoryPath: string): void;
   subscribeToRemoteChanges(listener: RemoteChangeListener): () => void;
+  /** Call it after the server has confirmed a rename or a move. */
+  notifyRemoteMove(move: RemoteMove): void;
+  subscribeToRemoteMoves(listener: (move: RemoteMove) => void): () => void;
   /** Follows the lock, the network and the bookmarks. Returns the function that stops it. */
   startWatching(): () => void;
 }
@@ -57,6 +66,7 @@ export function createConnections(dependencies: ConnectionsDependencies): Connec
   /** The start path that each session last resolved. */
   const resolvedPaths = new WeakMap<RemoteSession, string>();
   const changeListeners = new Set<RemoteChangeListener>();
+  const moveListeners = new Set<(move: RemoteMove) => void>();
 
   function addLogLine(bookmarkId: string, line: LogLine) {
     const lines = logs.get(bookmarkId) ?? [];
@@ -163,6 +173,11 @@ export function createConnections(dependencies: ConnectionsDependencies): Connec
     subscribeToRemoteChanges(listener) {
       changeListeners.add(listener);
       return () => changeListeners.delete(listener);
+    },
+    notifyRemoteMove: (move) => moveListeners.forEach((listener) => listener(move)),
+    subscribeToRemoteMoves(listener) {
+      moveListeners.add(listener);
+      return () => moveListeners.delete(listener);
     },
     startWatching() {
       const unsubscribers = [

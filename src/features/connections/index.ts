@@ -1,12 +1,13 @@
 export { deleteBookmark, saveBookmark } from './bookmark-storage';
 export { ConnectionErrorView, getErrorGlyph } from './connection-error-view';
 export { showConnectionLog, useConnectionLog } from './connection-log';
+export type { RemoteMove } from './connections';
 export { ConnectionsProvider, useConnections } from './connections-provider';
 export { describeError, getSuggestedProtocol } from './describe-error';
 export { ENCODING_LABELS } from './encodings';
 export { getIdentityName, IdentityCard } from './identity-card';
 export { KeyRow } from './key-row';
-export { formatAddress, PROTOCOLS } from './protocols';
+export { formatAddress, getAccountKey, PROTOCOLS } from './protocols';
 export {
   getUniqueSiteName,
   groupNameSchema,

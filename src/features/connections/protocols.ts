@@ -19,6 +19,11 @@ export const PROTOCOLS: Record<Protocol, ProtocolInfo> = {
   ftp: { label: 'FTP', shortLabel: 'FTP', defaultPort: 21, isEncrypted: false },
 };
 
+/** Identifies the files that a site reaches. Editing the site can change it. */
+export function getAccountKey(site: { host: string; port: number; username: string }): string {
+  return JSON.stringify([site.host, site.port, site.username]);
+}
+
 export function formatAddress(host: string, port: number): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }

@@ -11,7 +11,12 @@ import { useDialogs, useIsTablet } from '@/ui';
 
 import { selectTabs } from './documents/document-rows';
 import { createEditorContext } from './documents/editor-context';
-import { deleteServerContent, watchBookmarks, watchLocalFiles } from './documents/housekeeping';
+import {
+  deleteServerContent,
+  followRemoteMove,
+  watchBookmarks,
+  watchLocalFiles,
+} from './documents/housekeeping';
 import { askAboutConflict } from './sheets/conflict-question';
 import { EditorReactContext } from './use-editor';
 
@@ -37,6 +42,10 @@ export function EditorProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => watchBookmarks(context), [context]);
   useEffect(() => watchLocalFiles(context), [context]);
+  useEffect(
+    () => connections.subscribeToRemoteMoves((move) => followRemoteMove(context, move)),
+    [connections, context],
+  );
   useEffect(() => vault.subscribeToReset(() => deleteServerContent(context)), [vault, context]);
   useEffect(() => {
     const hasTabs = selectTabs(store.getRows(documentsTable)).length > 0;

@@ -8,6 +8,7 @@ export type { ListEntry } from './list-entry';
 export { ListHeader } from './list-header';
 export { PathBar } from './path-bar';
 export { promptName } from './prompt-name';
+export { canCopyOnServer } from './resolve-collisions';
 export { runWithProgress } from './run-with-progress';
 export { SelectionBar } from './selection-bar';
 export { useFileList, type FileListState } from './use-file-list';

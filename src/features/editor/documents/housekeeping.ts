@@ -1,8 +1,10 @@
 import { isWithinDirectory } from '@engine';
 
+import type { RemoteMove } from '@/features/connections';
 import { bookmarksTable } from '@/store/schema/bookmarks';
 import { documentsTable, versionsTable, type DocumentRow } from '@/store/schema/editor';
 
+import { findDocument } from './document-rows';
 import { getDocumentState, type EditorContext } from './editor-context';
 import { loadDocument } from './load-document';
 import { deleteDocument, isDisposable } from './tabs';
@@ -41,6 +43,29 @@ export function watchLocalFiles(context: EditorContext): () => void {
     if (move) followMove(context, move.sourcePath, move.targetPath);
     void Promise.allSettled(getLocalDocuments(context).map((row) => followLocalFile(context, row)));
   });
+}
+
+/** Gives the documents and earlier versions of moved server files their new paths. */
+export function followRemoteMove(context: EditorContext, move: RemoteMove): void {
+  const { store } = context;
+  const { bookmarkId, sourcePath, targetPath } = move;
+  const isMoved = (row: Pick<DocumentRow, 'bookmarkId' | 'path'>) =>
+    row.bookmarkId === bookmarkId && isWithinDirectory(row.path, sourcePath);
+  const getMovedPath = (path: string) => targetPath + path.slice(sourcePath.length);
+
+  store.runTransaction(() => {
+    for (const { id, path } of store.getRows(versionsTable).filter(isMoved)) {
+      store.updateRow(versionsTable, id, { path: getMovedPath(path) });
+    }
+  });
+  for (const row of store.getRows(documentsTable).filter(isMoved)) {
+    const path = getMovedPath(row.path);
+    const replacedRow = findDocument(context, { kind: 'remote', bookmarkId, path });
+    // Unsent edits keep their path, and their upload shows the conflict.
+    if (replacedRow && !isDisposable(context, replacedRow)) continue;
+    if (replacedRow) void Promise.allSettled([deleteDocument(context, replacedRow.id)]);
+    store.updateRow(documentsTable, row.id, { path });
+  }
 }
 
 function deleteVersions(context: EditorContext, isDeleted: (bookmarkId: string) => boolean) {

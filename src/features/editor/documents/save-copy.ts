@@ -1,16 +1,13 @@
 import { getBaseName, getParentPath, hasErrorCode, joinPath, splitExtension } from '@engine';
 
+import { canCopyOnServer } from '@/features/file-list';
+
 import type { RemoteTarget } from './document-rows';
 import type { EditorContext } from './editor-context';
 
 export interface SavedCopy {
   location: 'server' | 'local';
   name: string;
-}
-
-/** A server's deny rule for a name such as `.env` would not cover the name of its copy. */
-export function isCopyKeptOnDevice(fileName: string): boolean {
-  return fileName.startsWith('.');
 }
 
 /** Keeps the extension, so that a web server does not serve a script's source as text. */
@@ -40,7 +37,7 @@ export async function saveRemoteCopy(
   mode: string | null,
 ): Promise<SavedCopy> {
   const fileName = getBaseName(target.path);
-  if (isCopyKeptOnDevice(fileName)) return saveLocalCopy(context, hash, fileName);
+  if (!canCopyOnServer(fileName)) return saveLocalCopy(context, hash, fileName);
 
   const session = await context.connections.getSession(target.bookmarkId);
   let copyNumber = 1;

@@ -7,7 +7,7 @@ import { bookmarksTable } from '@/store/schema/bookmarks';
 
 import { createEditorHarness } from '../../../../test/support/editor-harness';
 import { getDocumentDirectory } from './editor-context';
-import { clearCache, deleteServerContent } from './housekeeping';
+import { clearCache, deleteServerContent, followRemoteMove } from './housekeeping';
 import { discardDraft, discardUnsentEdits } from './load-document';
 import { saveDocument } from './save-document';
 import { closeTab } from './tabs';
@@ -88,6 +88,33 @@ describe('a draft', () => {
     await discardDraft(editor.context, document.id);
 
     expect(document.getText()).toBe('ONE\ntwo\nthree\n');
+  });
+});
+
+describe('after a rename on the server', () => {
+  function renamePage(name) {
+    fs.renameSync(editor.website.getPath('page.txt'), editor.website.getPath(name));
+    followRemoteMove(editor.context, {
+      bookmarkId: editor.bookmarkId,
+      sourcePath: editor.getRemoteFile('page.txt').path,
+      targetPath: editor.getRemoteFile(name).path,
+    });
+  }
+
+  test('a draft is uploaded to the new name', async () => {
+    document.replaceText('one', 'ONE');
+    renamePage('renamed.txt');
+    await uploadDocument(editor.context, document.id);
+
+    expect(editor.website.readText('renamed.txt')).toBe('ONE\ntwo\nthree\n');
+  });
+
+  test('the draft of the replaced file is kept', async () => {
+    editor.website.writeFile('other.txt', 'other');
+    (await editor.openRemote('other.txt')).replaceText('other', 'edited');
+    renamePage('other.txt');
+
+    expect((await editor.openRemote('other.txt')).getText()).toBe('edited');
   });
 });
 

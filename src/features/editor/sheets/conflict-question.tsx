@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { canCopyOnServer } from '@/features/file-list';
 import { formatDate, formatTime, radii, Text, type ButtonVariant, type Dialogs } from '@/ui';
 
 import type { Conflict, ConflictChoice } from '../documents/conflict';
-import { isCopyKeptOnDevice } from '../documents/save-copy';
 import { DiffView } from './diff-view';
 
 const DIFF_STYLE = { maxHeight: 220, borderRadius: radii.card };
@@ -52,7 +52,7 @@ export function askAboutConflict(
   const notes = [
     conflict.canMerge && 'You changed other lines, so Merge keeps both edits.',
     conflict.location === 'server' &&
-      isCopyKeptOnDevice(conflict.fileName) &&
+      !canCopyOnServer(conflict.fileName) &&
       'A copy goes to Local Files: on the server, visitors might be able to read it.',
   ].filter(Boolean);
   return dialogs.askQuestion<ConflictChoice>({

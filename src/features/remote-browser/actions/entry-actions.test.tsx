@@ -153,6 +153,15 @@ test('a duplicate of a directory has the same content and modes', async () => {
   expect(fs.statSync(app.website.getPath('admin (1)/config.php')).mode & 0o777).toBe(0o600);
 });
 
+test('a dotfile has no Duplicate action', async () => {
+  await browseSite({ '.env': 'secret' });
+
+  await pressControl('Actions for .env');
+
+  await findRow('Rename');
+  expect(queryRow('Duplicate')).toBeNull();
+});
+
 test('Copy URL copies the public address', async () => {
   const app = await browseSite();
 

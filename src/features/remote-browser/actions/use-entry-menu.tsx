@@ -14,6 +14,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useEarlierVersions } from '@/features/editor';
+import { canCopyOnServer } from '@/features/file-list';
 import { MAX_EDITABLE_BYTE_COUNT, useNavigator } from '@/features/navigation';
 import { getPublicUrl } from '@/features/web-preview';
 import type { Bookmark } from '@/store/schema/bookmarks';
@@ -98,12 +99,13 @@ export function useEntryMenu(options: EntryMenuOptions): (entry: RemoteEntry) =>
           isDisabled,
           onPress: () => operations.moveEntries([entry]),
         },
-        type !== 'link' && {
-          label: 'Duplicate',
-          icon: Copy,
-          isDisabled,
-          onPress: () => operations.duplicateEntry(entry),
-        },
+        type !== 'link' &&
+          canCopyOnServer(entry.name) && {
+            label: 'Duplicate',
+            icon: Copy,
+            isDisabled,
+            onPress: () => operations.duplicateEntry(entry),
+          },
         type !== 'link' &&
           options.canChangeMode && {
             label: 'Permissions',

@@ -79,6 +79,16 @@ export function useEntryOperations(
     }
   }
 
+  async function changePath(
+    session: RemoteSession,
+    sourcePath: string,
+    targetPath: string,
+    canReplace: boolean,
+  ) {
+    await session.renameEntry(sourcePath, targetPath, { canReplace });
+    connections.notifyRemoteMove({ bookmarkId, sourcePath, targetPath });
+  }
+
   async function promptNewPath(title: string) {
     const isNameTaken = (name: string) => siblings.some((entry) => entry.name === name);
     const name = await promptName(dialogs, { title, confirmLabel: 'Create', isNameTaken });
@@ -113,6 +123,7 @@ export function useEntryOperations(
       items: [{ ...toNamedItem(entry), name }],
       existingItems: siblings.map(toNamedItem),
       directoryName: getDirectoryName(directory),
+      isRemote: true,
     });
     if (!resolutions?.length) return;
     const [{ targetName, isReplacing }] = resolutions;
@@ -121,7 +132,7 @@ export function useEntryOperations(
       entries: [entry],
       verb: 'Renaming',
       predictEntry: () => ({ ...entry, name: targetName, path }),
-      changeEntry: (session) => session.renameEntry(entry.path, path, { canReplace: isReplacing }),
+      changeEntry: (session) => changePath(session, entry.path, path, isReplacing),
     });
     connections.notifyRemoteChange(bookmarkId, path);
   }
@@ -148,6 +159,7 @@ export function useEntryOperations(
       items: entries.map(toNamedItem),
       existingItems: targetListing.entries.map(toNamedItem),
       directoryName: getDirectoryName(targetDirectory),
+      isRemote: true,
     });
     if (!resolutions?.length) return;
 
@@ -161,9 +173,7 @@ export function useEntryOperations(
       predictEntry: () => null,
       changeEntry(session, entry) {
         const { targetName, isReplacing } = resolutionsByEntry.get(entry)!;
-        return session.renameEntry(entry.path, joinPath(targetDirectory, targetName), {
-          canReplace: isReplacing,
-        });
+        return changePath(session, entry.path, joinPath(targetDirectory, targetName), isReplacing);
       },
     }).finally(() => connections.notifyRemoteChange(bookmarkId, targetDirectory));
     showToast({

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useConnections } from '@/features/connections';
+import { getAccountKey, useConnections } from '@/features/connections';
 import { useVault } from '@/features/master-password';
 import { usePlatform } from '@/platform';
 import type { Bookmark } from '@/store/schema/bookmarks';
@@ -73,7 +73,7 @@ export function useRemoteListing(
 
   const bookmarkId = bookmark.id;
   const path = requestedPath ?? bookmark.resolvedStartPath;
-  const account = JSON.stringify([bookmark.host, bookmark.port, bookmark.username]);
+  const account = getAccountKey(bookmark);
   const address = useMemo(
     () => (path === null ? null : { bookmarkId, account, path }),
     [bookmarkId, account, path],
