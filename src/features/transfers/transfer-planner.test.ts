@@ -3,6 +3,7 @@ import fs from 'node:fs';
 
 import { matchRequest } from '../../../test/support/controlled-server';
 import { createTransferHarness, waitUntil } from '../../../test/support/transfer-harness';
+import { getWorkDirectory } from './jobs/work-directory';
 import { followLocalMoves } from './queue/follow-references';
 
 const hashText = (text) => createHash('sha256').update(text).digest('hex');
@@ -71,6 +72,18 @@ describe('upload', () => {
     await harness.waitUntilIdle();
 
     expect(harness.website.readText('note (1).txt')).toBe('local');
+  });
+
+  test('retrying asks about a file that the listing omits', async () => {
+    const harness = await queueUploadAndTakeItsName();
+    const session = await harness.connections.getSession();
+    jest.spyOn(session, 'listDirectory').mockResolvedValue({ entries: [], isComplete: false });
+    harness.chooseForCollision.mockReturnValue('replace');
+
+    await harness.planner.retryTransfers(harness.getTransfers());
+    await harness.waitUntilIdle();
+
+    expect(harness.website.readText('note.txt')).toBe('local');
   });
 
   test('a queued upload follows its source to a new name', async () => {
@@ -182,6 +195,22 @@ describe('download', () => {
     expect(harness.localFiles.readText('current/a.css')).toBe('a');
   });
 
+  test('a local file that was renamed after choosing Replace is kept', async () => {
+    const harness = await createTransferHarness();
+    followLocalMoves(harness.library, harness.store);
+    harness.website.writeFile('note.txt', 'remote');
+    harness.localFiles.writeFile('note.txt', 'local');
+    harness.chooseForCollision.mockReturnValue('replace');
+    harness.queue.setPauseReason('background');
+    await harness.downloadEntry('note.txt');
+
+    await harness.library.moveEntry('note.txt', 'backup.txt');
+    harness.queue.setPauseReason(null);
+    await harness.waitUntilIdle();
+
+    expect(harness.localFiles.readText('backup.txt')).toBe('local');
+  });
+
   test('a local file that appeared after queueing is kept', async () => {
     const harness = await createTransferHarness();
     harness.website.writeFile('note.txt', 'remote');
@@ -226,4 +255,13 @@ describe('download', () => {
     expect(harness.localFiles.readText('theme/a.css')).toBe('a');
     expect(harness.localFiles.readText('theme/b.css')).toBe('edited');
   });
+});
+
+test('a resume state does not apply to another account', async () => {
+  const { fileSystem } = await createTransferHarness();
+  const workDirectory = getWorkDirectory(fileSystem, 'id', 'staging');
+  workDirectory.saveResumeState('state');
+  await workDirectory.flushResumeState();
+
+  expect(await getWorkDirectory(fileSystem, 'id', 'live').readResumeState()).toBeUndefined();
 });

@@ -91,11 +91,13 @@ export function createTransferPlanner(dependencies: PlannerDependencies): Transf
     bookmarkId: string,
     directory: string,
     items: Item[],
+    unlistedItems: NamedItem[] = [],
   ) {
     const remoteItems = await listRemoteItems(bookmarkId, directory);
     return askAboutCollisions({
       items,
-      existingItems: [...remoteItems, ...getQueuedItems(bookmarkId, directory)],
+      existingItems: [...unlistedItems, ...remoteItems, ...getQueuedItems(bookmarkId, directory)],
+      isRemote: true,
       getNameKey: (name) => name.normalize('NFC'),
       directoryName:
         getBaseName(directory) || (store.getRow(bookmarksTable, bookmarkId)?.name ?? '/'),
@@ -143,7 +145,13 @@ export function createTransferPlanner(dependencies: PlannerDependencies): Transf
   async function retryWithNewName(transfer: Transfer, bookmarkId: string) {
     const directory = getParentPath(transfer.remotePath);
     const item = { name: getTransferName(transfer), isDirectory: transfer.isDirectory };
-    const resolutions = await resolveRemoteNames(bookmarkId, directory, [item]);
+    // A listing lacks the name when the server hides dotfiles or ignores case.
+    const entry = await connections
+      .getSession(bookmarkId)
+      .then((session) => session.getEntry(transfer.remotePath))
+      .catch(() => null);
+    const unlistedItems = entry ? [{ name: item.name, isDirectory: entry.type === 'dir' }] : [];
+    const resolutions = await resolveRemoteNames(bookmarkId, directory, [item], unlistedItems);
     if (!resolutions) return;
     if (resolutions.length === 0) return queue.removeTransfers([transfer.id]);
     const [{ targetName, isReplacing }] = resolutions;

@@ -13,7 +13,11 @@ import { showToast } from '@/ui';
 
 import { createTransferJobs } from './jobs/transfer-jobs';
 import { removeOrphanedDirectories } from './jobs/work-directory';
-import { followBookmarkDeletions, followLocalMoves } from './queue/follow-references';
+import {
+  followAccountChanges,
+  followBookmarkDeletions,
+  followLocalMoves,
+} from './queue/follow-references';
 import { followPauseConditions } from './queue/pause-conditions';
 import { createTransferQueue } from './queue/transfer-queue';
 import { TransferQueueContext } from './transfers-context';
@@ -55,6 +59,7 @@ export function TransfersProvider({ children }: { children: ReactNode }) {
     void Promise.allSettled([removeOrphanedDirectories(fileSystem, isInUse)]);
   }, [fileSystem, store]);
   useEffect(() => followBookmarkDeletions(queue, store), [queue, store]);
+  useEffect(() => followAccountChanges(queue, store), [queue, store]);
   useEffect(() => followLocalMoves(library, store), [library, store]);
   useEffect(
     () => followPauseConditions(queue, { lifecycle, connectivity, vault }),

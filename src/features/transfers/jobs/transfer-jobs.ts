@@ -1,5 +1,7 @@
 import { hasErrorCode } from '@engine';
 
+import { getAccountKey } from '@/features/connections';
+import { bookmarksTable } from '@/store/schema/bookmarks';
 import type { Transfer } from '@/store/schema/transfers';
 
 import { SiteError, type TransferJobs } from '../queue/transfer-queue';
@@ -25,10 +27,16 @@ async function runSiteJob(job: Job, bookmarkId: string): Promise<void> {
 }
 
 export function createTransferJobs(dependencies: JobDependencies): TransferJobs {
-  const { fileSystem, connections } = dependencies;
+  const { store, fileSystem, connections } = dependencies;
 
-  async function discardEngineData({ id, bookmarkId }: Transfer) {
-    const resumeState = await getWorkDirectory(fileSystem, id).readResumeState();
+  function getTransferDirectory({ id, bookmarkId }: Transfer) {
+    const bookmark = bookmarkId === null ? undefined : store.getRow(bookmarksTable, bookmarkId);
+    return getWorkDirectory(fileSystem, id, bookmark ? getAccountKey(bookmark) : null);
+  }
+
+  async function discardEngineData(transfer: Transfer) {
+    const { bookmarkId } = transfer;
+    const resumeState = await getTransferDirectory(transfer).readResumeState();
     if (resumeState === undefined || bookmarkId === null) return;
     const session = await connections.getSession(bookmarkId);
     await session.discardResumeState(resumeState);
@@ -36,7 +44,7 @@ export function createTransferJobs(dependencies: JobDependencies): TransferJobs 
 
   return {
     async runJob(transfer, context) {
-      const workDirectory = getWorkDirectory(fileSystem, transfer.id);
+      const workDirectory = getTransferDirectory(transfer);
       const resumeState = await workDirectory.readResumeState();
       const job = { ...dependencies, ...context, transfer, workDirectory, resumeState };
       try {
@@ -48,7 +56,7 @@ export function createTransferJobs(dependencies: JobDependencies): TransferJobs 
       }
     },
     async discardPartialData(transfer) {
-      const workDirectory = getWorkDirectory(fileSystem, transfer.id);
+      const workDirectory = getTransferDirectory(transfer);
       const [discard] = await Promise.allSettled([discardEngineData(transfer)]);
       await Promise.allSettled([fileSystem.removePath(workDirectory.stagingPath)]);
       // While the server is unreachable, an upload's state is kept for a later attempt.
@@ -58,9 +66,7 @@ export function createTransferJobs(dependencies: JobDependencies): TransferJobs 
     },
     async discardAllData(transfer) {
       await Promise.allSettled([discardEngineData(transfer)]);
-      await Promise.allSettled([
-        fileSystem.removePath(getWorkDirectory(fileSystem, transfer.id).path),
-      ]);
+      await Promise.allSettled([fileSystem.removePath(getTransferDirectory(transfer).path)]);
     },
   };
 }

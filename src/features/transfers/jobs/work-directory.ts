@@ -7,6 +7,12 @@ const FORMAT_VERSION = 1;
 /** Holds one directory per transfer. Relative to the private data directory. */
 export const WORK_ROOT = 'transfers';
 
+interface StoredResumeState {
+  version: number;
+  accountKey: string | null;
+  resumeState?: string;
+}
+
 /** The private files of one transfer. */
 export interface WorkDirectory {
   path: string;
@@ -19,7 +25,12 @@ export interface WorkDirectory {
   flushResumeState(): Promise<void>;
 }
 
-export function getWorkDirectory(fileSystem: FileSystem, transferId: string): WorkDirectory {
+/** A resume state applies only to the `accountKey` that it was saved with, which is null for a URL. */
+export function getWorkDirectory(
+  fileSystem: FileSystem,
+  transferId: string,
+  accountKey: string | null,
+): WorkDirectory {
   const path = joinPath(fileSystem.directories.privateData, joinPath(WORK_ROOT, transferId));
   const statePath = joinPath(path, 'resume.json');
   let latestState: string | undefined;
@@ -28,7 +39,11 @@ export function getWorkDirectory(fileSystem: FileSystem, transferId: string): Wo
 
   function writeLatestState() {
     isWriteQueued = false;
-    const content = JSON.stringify({ version: FORMAT_VERSION, resumeState: latestState });
+    const content = JSON.stringify({
+      version: FORMAT_VERSION,
+      accountKey,
+      resumeState: latestState,
+    });
     // After a failed write the transfer resumes from an earlier state, or from zero.
     return Promise.allSettled([
       latestState === undefined
@@ -43,8 +58,9 @@ export function getWorkDirectory(fileSystem: FileSystem, transferId: string): Wo
     async readResumeState() {
       const text = await fileSystem.readText(statePath);
       if (text === undefined) return undefined;
-      const stored = JSON.parse(text) as { version: number; resumeState?: string };
-      return stored.version === FORMAT_VERSION ? stored.resumeState : undefined;
+      const stored = JSON.parse(text) as StoredResumeState;
+      const isValid = stored.version === FORMAT_VERSION && stored.accountKey === accountKey;
+      return isValid ? stored.resumeState : undefined;
     },
     saveResumeState(resumeState) {
       latestState = resumeState;

@@ -6,7 +6,7 @@ import { createAppStore } from '@/store/app-store';
 import { bookmarksTable } from '@/store/schema/bookmarks';
 import { transfersTable } from '@/store/schema/transfers';
 
-import { followBookmarkDeletions } from './follow-references';
+import { followAccountChanges, followBookmarkDeletions } from './follow-references';
 import { followPauseConditions } from './pause-conditions';
 import { createTransfer } from './transfer';
 import { createTransferQueue, SiteError } from './transfer-queue';
@@ -178,6 +178,18 @@ test('the speed of a resumed transfer excludes its offset', async () => {
   }
 
   expect(queue.progress.getState().a.bytesPerSecond).toBe(1000);
+});
+
+test("changing a site's host cancels its upload and withdraws Replace", async () => {
+  const { store, queue, addUpload } = createQueue();
+  store.setRow(bookmarksTable, { id: 'site', host: 'staging.example' });
+  followAccountChanges(queue, store);
+  addUpload('a', { canReplace: true });
+
+  store.updateRow(bookmarksTable, 'site', { host: 'live.example' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.getRows(transfersTable)).toMatchObject([{ state: 'cancelled', canReplace: false }]);
 });
 
 test('deleting a site removes its transfers', async () => {
