@@ -19,6 +19,7 @@ import {
 import { getTransferName } from '../queue/transfer';
 import { useTransferQueue } from '../transfers-context';
 import { useTransferPlanner } from '../use-transfer-actions';
+import { removeTransfers } from './remove-transfers';
 import { describeWarning } from './transfer-text';
 
 function FailureList({ transfer }: { transfer: Transfer }) {
@@ -53,6 +54,7 @@ function FailureHeading({ transfer }: { transfer: Transfer }) {
 
 function TransferDetails({ transfer, onClose }: { transfer: Transfer; onClose: () => void }) {
   const queue = useTransferQueue();
+  const dialogs = useDialogs();
   const planner = useTransferPlanner();
   const showLog = useConnectionLog();
   const { bookmarkId, error } = transfer;
@@ -67,7 +69,7 @@ function TransferDetails({ transfer, onClose }: { transfer: Transfer; onClose: (
 
   function removeTransfer() {
     onClose();
-    queue.removeTransfers([transfer.id]);
+    void removeTransfers(queue, dialogs, [transfer]);
   }
 
   return (

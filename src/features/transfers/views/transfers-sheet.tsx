@@ -22,6 +22,7 @@ import {
 import { isActive } from '../queue/transfer';
 import { useTransferQueue } from '../transfers-context';
 import { useTransferPlanner } from '../use-transfer-actions';
+import { removeTransfers } from './remove-transfers';
 import { TransferRow } from './transfer-row';
 
 type SectionAction = { label: string; onPress: () => void };
@@ -69,6 +70,7 @@ function ListCell({ item }: { item: ListItem }) {
 function TransfersSheet() {
   const styles = useStyles();
   const queue = useTransferQueue();
+  const dialogs = useDialogs();
   const planner = useTransferPlanner();
   const transfers = useRows(transfersTable);
 
@@ -93,7 +95,10 @@ function TransfersSheet() {
     ...createSection('Finished', finished),
   ];
   const clearButton = finished.length > 0 && (
-    <TextButton label="Clear finished" onPress={() => queue.removeTransfers(getIds(finished))} />
+    <TextButton
+      label="Clear finished"
+      onPress={() => void removeTransfers(queue, dialogs, finished)}
+    />
   );
 
   return (
