@@ -24,6 +24,13 @@ const NATIVE_LIBRARIES = [
     license: 'Apache-2.0',
     text: `Copyright The OpenSSL Project Authors.\n\n${APACHE_LICENSE_TEXT}`,
   },
+  // react-native-compressor links these three on Android.
+  { name: 'mp4parser', license: 'Apache-2.0', text: APACHE_LICENSE_TEXT },
+  ...['JLayer', 'LAME'].map((name) => ({
+    name,
+    license: 'LGPL',
+    text: 'Distributed under the GNU Lesser General Public License: https://www.gnu.org/licenses/',
+  })),
 ];
 
 function readLicenseText(packagePath: string): string {

@@ -24,7 +24,7 @@ describe.each([
     fs.writeFileSync(path, 'the old content');
     server.transferOwnership();
 
-    async function save(name = 'index.php') {
+    async function saveFile(name = 'index.php') {
       fs.writeFileSync(`${directory}/draft`, 'new');
       const session = await openSession();
       await session.uploadFile(`${directory}/draft`, joinPath(server.remoteRoot, `www/${name}`));
@@ -36,7 +36,7 @@ describe.each([
       return { content, uid, gid, mode, names: fs.readdirSync(parentPath) };
     }
 
-    return { parentPath, path, save, describeFile };
+    return { parentPath, path, save: saveFile, describeFile };
   }
 
   test('replaces a read-only file by a rename and keeps its mode', async () => {

@@ -19,7 +19,7 @@ export function createMemoryPhone() {
     acceptsBiometrics: true,
     /** Once this reaches zero every write fails, as if the process had been killed. */
     remainingWriteCount: Infinity,
-    launch,
+    launch: launchApp,
   };
 
   async function writeOrFail(write: () => unknown) {
@@ -49,7 +49,7 @@ export function createMemoryPhone() {
     setAppSwitcherPrivacy: async () => {},
   };
 
-  async function launch() {
+  async function launchApp() {
     phone.remainingWriteCount = Infinity;
     const store = await openStore(
       async () => ({

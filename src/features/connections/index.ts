@@ -11,6 +11,7 @@ export { formatAddress, getAccountKey, PROTOCOLS } from './protocols';
 export {
   getUniqueSiteName,
   groupNameSchema,
+  MAX_NAME_LENGTH,
   validateSite,
   type SiteErrors,
   type SiteFields,

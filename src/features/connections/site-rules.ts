@@ -4,7 +4,7 @@ import type { Bookmark } from '@/store/schema/bookmarks';
 
 import { ENCODING_LABELS } from './encodings';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 const MAX_HOST_LENGTH = 253;
 const MAX_TEXT_LENGTH = 1024;
 const PORT_MESSAGE = 'Enter a port between 1 and 65535.';

@@ -2,14 +2,13 @@ import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 
 import {
   getUniqueSiteName,
+  MAX_NAME_LENGTH,
   PROTOCOLS,
   validateSite,
   type SiteFields,
 } from '@/features/connections';
 
 import type { SourceSite } from './formats/source-site';
-
-const MAX_NAME_LENGTH = 60;
 
 export interface ImportCandidate {
   fields: SiteFields;

@@ -1,7 +1,7 @@
 // An independent ZIP writer whose fields a test can set to any value.
 import zlib from 'node:zlib';
 
-function pack(...fields) {
+function packFields(...fields) {
   return Buffer.concat(
     fields.map(([byteCount, value]) => {
       const bytes = Buffer.alloc(byteCount);
@@ -13,7 +13,7 @@ function pack(...fields) {
 
 export function buildUnicodePathField(storedName, unicodeName) {
   const name = Buffer.from(unicodeName);
-  const header = pack([2, 0x7075], [2, 5 + name.length], [1, 1], [4, zlib.crc32(storedName)]);
+  const header = packFields([2, 0x7075], [2, 5 + name.length], [1, 1], [4, zlib.crc32(storedName)]);
   return Buffer.concat([header, name]);
 }
 
@@ -26,7 +26,7 @@ export function buildZip(entries) {
     const name = Buffer.from(entry.name);
     const extra = entry.extra ?? Buffer.alloc(0);
     const data = entry.data ?? (method === 8 ? zlib.deflateRawSync(content) : Buffer.from(content));
-    const common = pack(
+    const common = packFields(
       [2, 20],
       [2, flags],
       [2, method],
@@ -36,12 +36,18 @@ export function buildZip(entries) {
       [4, entry.size ?? Buffer.byteLength(content)],
       [2, name.length],
     );
-    const local = Buffer.concat([pack([4, 0x04034b50]), common, pack([2, 0]), name, data]);
+    const local = Buffer.concat([
+      packFields([4, 0x04034b50]),
+      common,
+      packFields([2, 0]),
+      name,
+      data,
+    ]);
     localParts.push(local);
     centralParts.push(
-      pack([4, 0x02014b50], [1, 20], [1, hostSystem]),
+      packFields([4, 0x02014b50], [1, 20], [1, hostSystem]),
       common,
-      pack([2, extra.length], [6, 0], [2, 0], [2, mode], [4, entry.headerOffset ?? offset]),
+      packFields([2, extra.length], [6, 0], [2, 0], [2, mode], [4, entry.headerOffset ?? offset]),
       name,
       extra,
     );
@@ -49,7 +55,7 @@ export function buildZip(entries) {
   }
   const directory = Buffer.concat(centralParts);
   const count = entries.length & 0xffff;
-  const endRecord = pack(
+  const endRecord = packFields(
     [4, 0x06054b50],
     [4, 0],
     [2, count],

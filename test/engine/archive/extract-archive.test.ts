@@ -7,7 +7,7 @@ import { readTree, setUpWorkspace, writeTree } from './workspace';
 
 const { getPath, getDependencies, listStagedPaths } = setUpWorkspace();
 
-async function extract(archive, options = {}, dependencies = getDependencies()) {
+async function extractBytes(archive, options = {}, dependencies = getDependencies()) {
   fs.writeFileSync(getPath('input.zip'), archive);
   await extractArchive(dependencies, getPath('input.zip'), getPath('output'), options);
   return readTree(getPath('output'));
@@ -33,26 +33,28 @@ test.each([
   ["PowerShell's backslashes", { name: 'css\\site.css', hostSystem: 0 }, 'css/site.css'],
   ['a leading ./', { name: './index.html' }, 'index.html'],
 ])('decodes a name with %s', async (_title, entry, expectedPath) => {
-  expect(await extract(buildZip([{ ...entry, content: 'x' }]))).toEqual({ [expectedPath]: 'x' });
+  expect(await extractBytes(buildZip([{ ...entry, content: 'x' }]))).toEqual({
+    [expectedPath]: 'x',
+  });
 });
 
 test('skips __MACOSX', async () => {
   const archive = buildZip([GOOD_ENTRY, { name: '__MACOSX/._good.txt', content: 'fork' }]);
-  expect(await extract(archive)).toEqual({ 'good.txt': 'good' });
+  expect(await extractBytes(archive)).toEqual({ 'good.txt': 'good' });
 });
 
 test('accepts the root entry that Dropbox writes', async () => {
-  expect(await extract(buildZip([{ name: '/' }, GOOD_ENTRY]))).toEqual({ 'good.txt': 'good' });
+  expect(await extractBytes(buildZip([{ name: '/' }, GOOD_ENTRY]))).toEqual({ 'good.txt': 'good' });
 });
 
 test('accepts bytes in front of the archive', async () => {
   const archive = Buffer.concat([Buffer.from('#!/bin/sh\n'), buildZip([GOOD_ENTRY])]);
-  expect(await extract(archive)).toEqual({ 'good.txt': 'good' });
+  expect(await extractBytes(archive)).toEqual({ 'good.txt': 'good' });
 });
 
 test('keeps both entries of a repeated name', async () => {
   const archive = buildZip([GOOD_ENTRY, { name: 'good.txt', content: 'second' }]);
-  expect(await extract(archive)).toEqual({ 'good.txt': 'good', 'good (1).txt': 'second' });
+  expect(await extractBytes(archive)).toEqual({ 'good.txt': 'good', 'good (1).txt': 'second' });
 });
 
 test('writes a link as a regular file, so that no entry is written through it', async () => {
@@ -60,7 +62,7 @@ test('writes a link as a regular file, so that no entry is written through it', 
     { name: 'link', content: '..', mode: 0o120777 },
     { name: 'link/inside.txt', content: 'x' },
   ]);
-  expect(await extract(archive)).toEqual({ 'link (1)': '..', 'link/inside.txt': 'x' });
+  expect(await extractBytes(archive)).toEqual({ 'link (1)': '..', 'link/inside.txt': 'x' });
 });
 
 test.each([
@@ -80,7 +82,7 @@ test.each([
   ['invalid deflate data', { name: 'a', data: Buffer.alloc(9, 0xff) }, 'archive_damaged'],
   ['the data of another entry', { ...GOOD_ENTRY, name: 'a', headerOffset: 0 }, 'archive_damaged'],
 ])('refuses an entry with %s and leaves nothing', async (_title, entry, code) => {
-  await expect(extract(buildZip([GOOD_ENTRY, entry]))).rejects.toMatchObject({ code });
+  await expect(extractBytes(buildZip([GOOD_ENTRY, entry]))).rejects.toMatchObject({ code });
   expect(fs.readdirSync(getPath('.'))).toEqual(['input.zip', 'state']);
   expect(listStagedPaths()).toEqual([]);
 });
@@ -90,7 +92,7 @@ test.each([
   ['an HTML error page', Buffer.from('<!doctype html><title>404 Not Found</title>')],
   ['a truncated download', buildZip([GOOD_ENTRY]).subarray(0, 60)],
 ])('reports %s as damaged', async (_title, archive) => {
-  await expect(extract(archive)).rejects.toMatchObject({ code: 'archive_damaged' });
+  await expect(extractBytes(archive)).rejects.toMatchObject({ code: 'archive_damaged' });
 });
 
 test('refuses an archive that would not fit', async () => {
@@ -99,19 +101,21 @@ test('refuses an archive that would not fit', async () => {
     method: 0,
     size: 4e9,
   }));
-  await expect(extract(buildZip(entries))).rejects.toMatchObject({ code: 'local_disk_full' });
+  await expect(extractBytes(buildZip(entries))).rejects.toMatchObject({ code: 'local_disk_full' });
 });
 
 test('refuses an existing output directory', async () => {
   writeTree(getPath('output'), { 'mine.txt': 'mine' });
-  await expect(extract(buildZip([GOOD_ENTRY]))).rejects.toMatchObject({ code: 'already_exists' });
+  await expect(extractBytes(buildZip([GOOD_ENTRY]))).rejects.toMatchObject({
+    code: 'already_exists',
+  });
   expect(readTree(getPath('output'))).toEqual({ 'mine.txt': 'mine' });
 });
 
 test('leaves nothing after a cancellation', async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
-  await expect(extract(buildZip([GOOD_ENTRY]), options)).rejects.toMatchObject({
+  await expect(extractBytes(buildZip([GOOD_ENTRY]), options)).rejects.toMatchObject({
     code: 'cancelled',
   });
   expect(fs.existsSync(getPath('output'))).toBe(false);
@@ -120,13 +124,13 @@ test('leaves nothing after a cancellation', async () => {
 
 test('removes what a killed process left in the staging directory', async () => {
   writeTree(getPath('state/staging'), { 'abandoned/output/partial.txt': 'x' });
-  await extract(buildZip([GOOD_ENTRY]));
+  await extractBytes(buildZip([GOOD_ENTRY]));
   expect(listStagedPaths()).toEqual([]);
 });
 
 test('ends its progress at the total', async () => {
   const onProgress = jest.fn();
-  await extract(buildZip([{ name: 'a', content: '12345', method: 0 }]), { onProgress });
+  await extractBytes(buildZip([{ name: 'a', content: '12345', method: 0 }]), { onProgress });
   expect(onProgress).toHaveBeenLastCalledWith({
     bytesDone: 5,
     bytesTotal: 5,

@@ -62,14 +62,14 @@ test('renamePath replaces the target', async () => {
 });
 
 test("removePath removes a tree and keeps a link's target", async () => {
-  const keptPath = createTemporaryPath('kept');
+  const retainedPath = createTemporaryPath('kept');
   const directory = createTemporaryPath();
   fs.mkdirSync(`${directory}/child`, { recursive: true });
-  fs.symlinkSync(path.dirname(keptPath), `${directory}/child/link`);
+  fs.symlinkSync(path.dirname(retainedPath), `${directory}/child/link`);
 
   await fileAccess.removePath(directory);
 
-  expect([fs.existsSync(directory), fs.existsSync(keptPath)]).toEqual([false, true]);
+  expect([fs.existsSync(directory), fs.existsSync(retainedPath)]).toEqual([false, true]);
 });
 
 test('removePath accepts a missing path', async () => {

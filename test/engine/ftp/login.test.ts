@@ -58,13 +58,15 @@ test('does not mistake too many failed logins for a connection limit', async () 
 });
 
 test('reads a banner with blank and numeric lines that arrives byte by byte', async () => {
-  async function greeting(client: ScriptedClient) {
+  async function sendGreeting(client: ScriptedClient) {
     for (const character of '220-Welcome\r\n\r\n230 users online\r\n220 Ready\r\n') {
       await new Promise((resolve) => client.socket.write(character, () => setImmediate(resolve)));
     }
   }
 
-  await site.connect({ handlers: { greeting, PWD: '257 "/home/""web""" is current' } });
+  await site.connect({
+    handlers: { greeting: sendGreeting, PWD: '257 "/home/""web""" is current' },
+  });
 
   expect(site.driver.homeDirectory).toBe('/home/"web"');
 });

@@ -23,12 +23,12 @@ describe.each(PROTOCOLS)('over %s', (protocol) => {
       const site = await startSite(protocol, script);
       const isUpload = kind === 'write';
       const [source, target] = isUpload ? [site.local, site.remote] : [site.remote, site.local];
-      function transfer(session: RemoteSession, options?: TransferOptions) {
+      function runTransfer(session: RemoteSession, options?: TransferOptions) {
         const localPath = site.local.getPath('site');
         if (isUpload) return session.uploadDirectory(localPath, '/site', options);
         return session.downloadDirectory('/site', localPath, options);
       }
-      return { ...site, ...(await site.launch()), source, target, transfer };
+      return { ...site, ...(await site.launch()), source, target, transfer: runTransfer };
     }
 
     test('resumes 200 files after a relaunch without repeating the finished ones', async () => {

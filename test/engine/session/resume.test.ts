@@ -37,13 +37,13 @@ async function interruptTransfer(
   const [source, target] = isUpload ? [site.local, site.remote] : [site.remote, site.local];
   source.writeFile('video', CONTENT);
   const store = createResumeStore();
-  function transfer(session: RemoteSession, options: TransferOptions = store.getOptions()) {
+  function runTransfer(session: RemoteSession, options: TransferOptions = store.getOptions()) {
     const localPath = site.local.getPath('video');
     if (isUpload) return session.uploadFile(localPath, '/video', options);
     return session.downloadFile('/video', localPath, options);
   }
   const launch = await site.launch();
-  await expect(transfer(launch.session)).rejects.toMatchObject({ code: 'network_unreachable' });
+  await expect(runTransfer(launch.session)).rejects.toMatchObject({ code: 'network_unreachable' });
 
   const [logPath] = site.state.listFiles('transfers').filter((path) => path.endsWith('.jsonl'));
   const { id } = JSON.parse(site.state.readFile(logPath)!);
@@ -51,7 +51,7 @@ async function interruptTransfer(
   const partialPath = isUpload ? partialPaths[0] : downloadPath;
   fs.writeFileSync(partialPath, RESUMED_CONTENT.slice(0, KEPT_BYTE_COUNT));
   const resume = async (options?: TransferOptions) =>
-    transfer((await site.launch()).session, options);
+    runTransfer((await site.launch()).session, options);
   return { ...site, source, target, store, partialPath, resume };
 }
 

@@ -104,7 +104,12 @@ export async function startSite(protocol: TestProtocol, script: ServerScript = {
   }
 
   /** Opens a session on a new engine, which shares only the state directory with earlier ones. */
-  async function launch({ options, prompts, dependencies, ...openOptions }: LaunchOptions = {}) {
+  async function launchSession({
+    options,
+    prompts,
+    dependencies,
+    ...openOptions
+  }: LaunchOptions = {}) {
     const testDependencies = { ...createTestDependencies(state.path), ...dependencies };
     const network = new FaultyNetwork(testDependencies.network);
     const engine = createProtocolEngine({ ...testDependencies, network });
@@ -119,7 +124,7 @@ export async function startSite(protocol: TestProtocol, script: ServerScript = {
     return { session, network };
   }
 
-  return { remote, local, state, launch, restartServer };
+  return { remote, local, state, launch: launchSession, restartServer };
 }
 
 /** Collects the resume state of a transfer, as the app's queue does. */

@@ -15,11 +15,11 @@ async function openSite(interceptRequest: SftpServerConfig['interceptRequest']) 
   const site = await startSite('sftp', { sftp: { interceptRequest } });
   site.remote.writeFile('site/file', CONTENT);
   const { session } = await site.launch();
-  async function download() {
+  async function downloadContent() {
     await session.downloadFile('/site/file', site.local.getPath('file'));
     return site.local.readFile('file');
   }
-  return { ...site, session, download };
+  return { ...site, session, download: downloadContent };
 }
 
 /** Withholds the replies to `name` until `count` are pending, and then sends them last first. */

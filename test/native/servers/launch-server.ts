@@ -78,7 +78,7 @@ export async function launchServer(
   const logPath = workspace.getPath('server.log');
   const daemon = spawnDaemon(definition, logPath);
 
-  async function stop() {
+  async function stopServer() {
     if (isRunning(daemon)) {
       process.kill(-daemon.pid!, 'SIGKILL');
       await once(daemon, 'exit');
@@ -91,7 +91,7 @@ export async function launchServer(
   while (!isListening(ports.controlPort)) {
     if (!isRunning(daemon) || Date.now() > deadline) {
       const log = fs.readFileSync(logPath, 'utf8');
-      await stop();
+      await stopServer();
       throw new Error(`${definition.command[0]} did not start: ${log}`);
     }
     await sleep(POLL_INTERVAL_MS);
@@ -112,6 +112,6 @@ export async function launchServer(
     remoteRoot: definition.isChrooted ? '/' : workspace.rootDirectory,
     passivePorts: ports.passivePorts,
     transferOwnership: () => transferOwnership(workspace.rootDirectory),
-    stop,
+    stop: stopServer,
   };
 }

@@ -92,10 +92,7 @@ export interface CodeViewCallbacks {
   onEvent: (event: CodeViewEvent) => Promise<void>;
 }
 
-/**
- * Every render serializes all props, so none holds a document. iOS embeds the first props in a
- * template literal, so they must not contain a backslash or a backtick: `search` starts as null.
- */
+/** Every render serializes all props, so none holds a document. */
 export interface CodeViewProps extends CodeViewCallbacks {
   bufferId: string | null;
   /** The view keeps the state of these buffers while it shows another. */

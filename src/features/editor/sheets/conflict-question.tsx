@@ -10,8 +10,10 @@ import { DiffView } from './diff-view';
 const DIFF_STYLE = { maxHeight: 220, borderRadius: radii.card };
 
 function getTitle({ location, change }: Conflict): string {
-  const place = location === 'server' ? 'on the server' : 'in Local Files';
-  return change === 'deleted' ? `This file was deleted ${place}` : `This file changed ${place}`;
+  const locationText = location === 'server' ? 'on the server' : 'in Local Files';
+  return change === 'deleted'
+    ? `This file was deleted ${locationText}`
+    : `This file changed ${locationText}`;
 }
 
 function formatSaveTime(time: number): string {

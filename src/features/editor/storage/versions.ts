@@ -16,9 +16,9 @@ function getExcessVersions(rows: VersionRow[], added: VersionRow): VersionRow[] 
   const excessRows = selectVersions(rows, added.bookmarkId, added.path).slice(
     MAX_VERSIONS_PER_FILE,
   );
-  const keptRows = rows.filter((row) => !excessRows.includes(row));
-  let byteCount = keptRows.reduce((total, row) => total + row.byteCount, 0);
-  for (const row of keptRows.sort((left, right) => left.replacedAt - right.replacedAt)) {
+  const retainedRows = rows.filter((row) => !excessRows.includes(row));
+  let byteCount = retainedRows.reduce((total, row) => total + row.byteCount, 0);
+  for (const row of retainedRows.sort((left, right) => left.replacedAt - right.replacedAt)) {
     if (byteCount <= MAX_VERSION_BYTE_COUNT) break;
     byteCount -= row.byteCount;
     excessRows.push(row);

@@ -18,7 +18,7 @@ interface CropLimits {
 }
 
 /** When the limits cross, `max` wins. */
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -33,7 +33,7 @@ export function moveCrop(crop: Rect, offset: Offset, bounds: Size): Rect {
 /** Returns the largest crop of `ratio`, as near to the center of `crop` as `bounds` allow. */
 export function fitCropToRatio(crop: Rect, ratio: number, bounds: Size): Rect {
   const width = Math.max(Math.min(bounds.width, bounds.height * ratio), 1);
-  const height = clamp(width / ratio, 1, bounds.height);
+  const height = clampValue(width / ratio, 1, bounds.height);
   const offset = { x: (crop.width - width) / 2, y: (crop.height - height) / 2 };
   return moveCrop({ x: crop.x, y: crop.y, width, height }, offset, bounds);
 }
@@ -57,14 +57,14 @@ export function resizeCrop(
   let height = crop.height + handle.y * offset.y;
 
   if (ratio === null) {
-    if (handle.x !== 0) width = clamp(width, minLength, maxWidth);
-    if (handle.y !== 0) height = clamp(height, minLength, maxHeight);
+    if (handle.x !== 0) width = clampValue(width, minLength, maxWidth);
+    if (handle.y !== 0) height = clampValue(height, minLength, maxHeight);
   } else {
     if (handle.x === 0) width = height * ratio;
     else if (handle.y !== 0) width = (width + height * ratio) / 2;
     const minWidth = minLength * Math.max(ratio, 1);
-    width = Math.max(clamp(width, minWidth, Math.min(maxWidth, maxHeight * ratio)), 1);
-    height = clamp(width / ratio, 1, maxHeight);
+    width = Math.max(clampValue(width, minWidth, Math.min(maxWidth, maxHeight * ratio)), 1);
+    height = clampValue(width / ratio, 1, maxHeight);
   }
 
   // The opposite edge stays put. On an axis that the handle does not move, the center does.
