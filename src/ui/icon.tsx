@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { useTheme, type ColorName } from './theme';
 
@@ -11,7 +12,13 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 22, strokeWidth = 1.8 }: IconProps) {
+/** Memoized, because the SVG elements are the most expensive part of a recycled list row. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+  strokeWidth = 1.8,
+}: IconProps) {
   const { colors } = useTheme();
   return <Glyph aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
-}
+});

@@ -1,6 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, typography, useTheme, type ColorName } from './theme';
+
+const variantStyles = StyleSheet.create(typography);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -14,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        variantStyles[variant],
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,

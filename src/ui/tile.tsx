@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
@@ -15,7 +16,7 @@ interface TileProps {
 }
 
 /** A tinted rounded square. It is decorative, so screen readers skip it. */
-export function Tile({ color, icon, text = '', size = TILE_SIZE }: TileProps) {
+export const Tile = memo(function Tile({ color, icon, text = '', size = TILE_SIZE }: TileProps) {
   const { colors } = useTheme();
   const isMonogram = [...text].length === 1;
   const shape = { width: size, height: size, borderRadius: Math.round(size * 0.27) };
@@ -34,7 +35,7 @@ export function Tile({ color, icon, text = '', size = TILE_SIZE }: TileProps) {
       )}
     </View>
   );
-}
+});
 
 interface BadgeProps {
   label: string;

@@ -58,9 +58,15 @@ export function describeEntry(entry: ListEntry): string {
   return [formatSize(entry), formatModifiedAt(entry)].filter(Boolean).join(' · ');
 }
 
-function ModeLabel({ entry }: { entry: ListEntry }) {
+/** Memoized, because a recycled row usually keeps its mode. */
+const ModeLabel = memo(function ModeLabel({
+  mode,
+  isExposed,
+}: {
+  mode: string;
+  isExposed: boolean;
+}) {
   const styles = useStyles();
-  const isExposed = isWorldWritable(entry);
   return (
     <View style={styles.mode}>
       {isExposed && <Icon icon={TriangleAlert} color="warning" size={13} strokeWidth={2} />}
@@ -69,23 +75,24 @@ function ModeLabel({ entry }: { entry: ListEntry }) {
         color={isExposed ? 'warning' : 'textSecondary'}
         maxFontSizeMultiplier={1.4}
       >
-        {entry.mode}
+        {mode}
       </Text>
     </View>
   );
-}
+});
 
 function EntryRowContent<Entry extends ListEntry>(props: EntryRowProps<Entry>) {
   const { entry, hasColumns, isSelected, status } = props;
   const styles = useStyles();
   const isDirectory = entry.type === 'dir';
   const isSelecting = isSelected !== undefined;
+  const isExposed = isWorldWritable(entry);
   const details = describeEntry(entry);
   const hints = [
     isDirectory && 'Folder',
     details,
     entry.mode && `Permissions ${entry.mode}`,
-    isWorldWritable(entry) && 'Anyone can change it',
+    isExposed && 'Anyone can change it',
     status?.label,
   ];
   const metadataProps = { variant: 'metadata', color: 'textSecondary', numberOfLines: 1 } as const;
@@ -124,7 +131,7 @@ function EntryRowContent<Entry extends ListEntry>(props: EntryRowProps<Entry>) {
             </Text>
           </>
         )}
-        {!!entry.mode && <ModeLabel entry={entry} />}
+        {!!entry.mode && <ModeLabel mode={entry.mode} isExposed={isExposed} />}
         {status && <Icon icon={status.icon} color={status.color} size={18} />}
         {isSelecting && (
           <View style={styles.trailing}>

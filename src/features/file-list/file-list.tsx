@@ -22,6 +22,8 @@ const DRAW_DISTANCE = 250;
 const DRAW_DISTANCE_DELAY_MS = 400;
 /** The default keeps the top row in view, which would scroll the list on every sort or filter. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
+/** A screenful. FlashList's default of 2 takes one synchronous layout pass for every 2 rows. */
+const INITIAL_BATCH = { initialDrawBatchSize: 20 };
 
 interface FileListProps<Entry> {
   list: FileListState<Entry>;
@@ -117,6 +119,7 @@ export function FileList<Entry extends ListEntry>(props: FileListProps<Entry>) {
         data={list.visibleEntries}
         keyExtractor={getEntryKey}
         drawDistance={drawDistance}
+        overrideProps={INITIAL_BATCH}
         renderItem={({ item }) => (
           <EntryRow
             entry={item}
