@@ -1,6 +1,7 @@
 import { documentsTable } from '@/store/schema/editor';
 
 import type { BufferEdit } from '../code-view/bridge';
+import { getDraftPath } from '../storage/draft-journal';
 import { getEncodingChoice } from './document-rows';
 import {
   getDocument,
@@ -9,7 +10,7 @@ import {
   updateDocumentState,
   type EditorContext,
 } from './editor-context';
-import { getDraftPath, openTextBuffer, type TextBuffer } from './text-buffer';
+import type { TextBuffer } from './text-buffer';
 
 // The asynchronous functions here must run inside `runDocumentTask`.
 
@@ -46,6 +47,8 @@ export async function openBuffer(context: EditorContext, id: string): Promise<vo
   const row = getDocument(context, id);
   if (row.savedHash === null) return;
   try {
+    // Loaded here so that CodeMirror is not evaluated at startup.
+    const { openTextBuffer } = await import('./text-buffer');
     const buffer = await openTextBuffer({
       ...getEncodingChoice(context, row),
       fileSystem: context.fileSystem,

@@ -1,6 +1,7 @@
 import { documentsTable, type DocumentRow } from '@/store/schema/editor';
 
 import { EditorError } from '../editor-error';
+import { loadDraft } from '../storage/draft-journal';
 import { closeBuffer, openBuffer, replaceContent } from './buffers';
 import { hasEditorOnlyEdits, setBase } from './document-rows';
 import {
@@ -12,7 +13,6 @@ import {
   type EditorContext,
 } from './editor-context';
 import { fetchLocalContent, fetchRemoteContent, type FetchedContent } from './fetch-content';
-import { loadDraft } from './text-buffer';
 
 /** Opens the working copy when it has edits. The journal is read, since the row may lag behind. */
 async function openEditedCopy(context: EditorContext, id: string): Promise<void> {

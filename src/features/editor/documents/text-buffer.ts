@@ -5,7 +5,7 @@ import type { FileSystem } from '@/platform';
 import { createId } from '@/store';
 
 import type { BufferContent, BufferEdit, ViewState } from '../code-view/bridge';
-import { createDraftJournal, readDraft, type Draft } from '../storage/draft-journal';
+import { createDraftJournal, getDraftPath, loadDraft, type Draft } from '../storage/draft-journal';
 import { readViewState, writeViewState } from '../storage/view-state-file';
 import { mapLineEndings, parseContent, serializeText } from '../text/line-endings';
 import { decodeTextFile, encodeTextFile, type EncodingChoice } from '../text/text-file';
@@ -38,18 +38,6 @@ interface BufferSource extends EncodingChoice {
   savedHash: string;
   savedBytes: Uint8Array;
   onDraftWrite: (error?: unknown) => void;
-}
-
-export function getDraftPath(directory: string): string {
-  return joinPath(directory, 'draft.jsonl');
-}
-
-/** Returns the draft that applies to `savedHash`, and deletes one that a save has superseded. */
-export async function loadDraft(fileSystem: FileSystem, directory: string, savedHash: string) {
-  const draft = await readDraft(fileSystem, getDraftPath(directory));
-  if (draft === undefined || draft.savedHash === savedHash) return draft;
-  await fileSystem.removePath(getDraftPath(directory));
-  return undefined;
 }
 
 export async function openTextBuffer(source: BufferSource): Promise<TextBuffer> {

@@ -6,12 +6,12 @@ import { MAX_EDITABLE_BYTE_COUNT } from '@/features/navigation';
 import { bookmarksTable } from '@/store/schema/bookmarks';
 
 import { createEditorHarness } from '../../../../test/support/editor-harness';
+import { getDraftPath } from '../storage/draft-journal';
 import { getDocumentDirectory } from './editor-context';
 import { clearCache, deleteServerContent, followRemoteMove } from './housekeeping';
 import { discardDraft, discardUnsentEdits } from './load-document';
 import { saveDocument } from './save-document';
 import { closeTab } from './tabs';
-import { getDraftPath } from './text-buffer';
 import { uploadDocument } from './upload-document';
 
 const WAIT_OPTIONS = { timeout: 20_000 };

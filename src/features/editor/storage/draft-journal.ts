@@ -1,3 +1,5 @@
+import { joinPath } from '@engine';
+
 import type { FileSystem } from '@/platform';
 
 const FORMAT_VERSION = 1;
@@ -18,13 +20,25 @@ interface DraftJournal {
   flushWrites(): Promise<void>;
 }
 
-export async function readDraft(fileSystem: FileSystem, path: string): Promise<Draft | undefined> {
+async function readDraft(fileSystem: FileSystem, path: string): Promise<Draft | undefined> {
   const content = await fileSystem.readText(path);
   if (content === undefined) return undefined;
   // An interrupted append leaves a last line without a line feed.
   const [headerLine, ...changeLines] = content.split('\n').slice(0, -1);
   const { savedHash, encoding } = JSON.parse(headerLine) as Draft;
   return { savedHash, encoding, changes: changeLines.map((line): unknown => JSON.parse(line)) };
+}
+
+export function getDraftPath(directory: string): string {
+  return joinPath(directory, 'draft.jsonl');
+}
+
+/** Returns the draft that applies to `savedHash`, and deletes one that a save has superseded. */
+export async function loadDraft(fileSystem: FileSystem, directory: string, savedHash: string) {
+  const draft = await readDraft(fileSystem, getDraftPath(directory));
+  if (draft === undefined || draft.savedHash === savedHash) return draft;
+  await fileSystem.removePath(getDraftPath(directory));
+  return undefined;
 }
 
 function formatLines(values: unknown[]): Uint8Array {

@@ -1,4 +1,3 @@
-import { utf16fromString, utf16toString } from '@exodus/bytes/utf16.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 
 /** Both functions throw on input that they cannot convert exactly. A BOM is the character U+FEFF. */
@@ -16,7 +15,8 @@ export function getBomEncoding(bytes: Uint8Array): string | undefined {
   return undefined;
 }
 
-function createUtf16Codec(format: 'uint8-le' | 'uint8-be'): Codec {
+async function loadUtf16Codec(format: 'uint8-le' | 'uint8-be'): Promise<Codec> {
+  const { utf16fromString, utf16toString } = await import('@exodus/bytes/utf16.js');
   return {
     decode: (bytes) => utf16toString(bytes, format),
     encode: (content) => utf16fromString(content, format) as Uint8Array,
@@ -51,8 +51,8 @@ async function loadMultiByteCodec(encoding: string): Promise<Codec> {
 /** `encoding` is a WHATWG encoding name. */
 export async function loadCodec(encoding: string): Promise<Codec> {
   if (encoding === 'utf-8') return { decode: utf8toString, encode: utf8fromString };
-  if (encoding === 'utf-16le') return createUtf16Codec('uint8-le');
-  if (encoding === 'utf-16be') return createUtf16Codec('uint8-be');
+  if (encoding === 'utf-16le') return loadUtf16Codec('uint8-le');
+  if (encoding === 'utf-16be') return loadUtf16Codec('uint8-be');
   if (MULTI_BYTE_ENCODINGS.includes(encoding)) return loadMultiByteCodec(encoding);
   const codecs = await import('@exodus/bytes/single-byte.js');
   return {
