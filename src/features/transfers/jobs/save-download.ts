@@ -11,7 +11,7 @@ import type { SiteJob } from './job';
 
 /** Bounds the hashing time and the store's growth for one directory. */
 const MAX_ORIGIN_COUNT = 500;
-const HASH_CONCURRENCY = 8;
+const HASH_CONCURRENCY = 32;
 /** What `convertToLocalName` writes for a byte that the site's encoding cannot decode. */
 const ESCAPED_BYTE_PATTERN = /%[89A-F][0-9A-F]/;
 const SOURCE_CATEGORIES: FileCategory[] = ['code', 'config', 'text'];
