@@ -1,8 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
+import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { copyText, Icon, radii, SCREEN_MARGIN, Separator, Text, Touchable } from '@/ui';
+
+// On a phone this library imports a CSS parser, which would be evaluated at startup.
+const QRCode = lazy(() => import('react-native-qrcode-svg'));
 
 const QR_CODE_SIZE = 132;
 
@@ -32,7 +35,9 @@ export function ShareAddresses({ httpUrl, ftpUrl }: { httpUrl: string; ftpUrl: s
   return (
     <>
       <View accessible role="img" aria-label="QR code of the web address" style={styles.qrCode}>
-        <QRCode value={httpUrl} size={QR_CODE_SIZE} />
+        <Suspense fallback={<View style={styles.qrCodePlaceholder} />}>
+          <QRCode value={httpUrl} size={QR_CODE_SIZE} />
+        </Suspense>
       </View>
       <AddressRow caption="In a web browser" label="Copy web address" url={httpUrl} />
       <Separator inset={SCREEN_MARGIN} />
@@ -54,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: '#FFFFFF',
   },
+  qrCodePlaceholder: { width: QR_CODE_SIZE, height: QR_CODE_SIZE },
   row: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
