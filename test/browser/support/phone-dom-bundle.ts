@@ -29,7 +29,9 @@ function installAssets() {
 }
 
 async function runExport() {
-  const options = ['--platform', 'android', '--no-bytecode', '--output-dir', EXPORT_DIRECTORY];
+  const options = ['--platform', 'android', '--output-dir', EXPORT_DIRECTORY];
+  // As in .ci/check-phone-export, so that the two share Metro's cache.
+  if (process.platform === 'linux' && process.arch !== 'x64') options.push('--no-bytecode');
   await promisify(execFile)('npx', ['expo', 'export', ...options], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
