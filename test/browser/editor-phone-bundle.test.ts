@@ -36,7 +36,7 @@ async function loadEditor(page, { lostRevision = 0 } = {}) {
   });
   const events = [];
   const component = await loadDomComponent(page, {
-    scriptText: 'scrollToFraction',
+    scriptText: 'cm-content',
     props: {
       bufferId: buffer.id,
       openBufferIds: [buffer.id],

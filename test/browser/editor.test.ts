@@ -71,7 +71,7 @@ test.describe('find and replace', () => {
   test('acceptance 6: Replace all shows the number of replacements', async ({ app, page }) => {
     await replaceAll(app, 'foo', 'bar');
 
-    await expect(page.getByText('Replaced 30 matches')).toBeVisible();
+    await expect(page.getByText('Replaced 30 matches', { exact: true })).toBeVisible();
     await uploadEdits(app, page);
     expect(app.website.readText('a.txt')).toContain(LONG_TEXT.replaceAll('foo', 'bar'));
   });
