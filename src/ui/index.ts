@@ -3,7 +3,6 @@ export * from './button';
 export * from './card';
 export * from './dialogs/dialog-host';
 export { DialogProvider, useDialogs, type Dialogs } from './dialogs/dialogs';
-export type { MenuAction } from './dialogs/action-menu';
 export * from './dialogs/sheet-heading';
 export * from './field';
 export * from './file-category';

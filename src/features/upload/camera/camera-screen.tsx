@@ -31,7 +31,6 @@ export function CameraScreen() {
   const [capture, setCapture] = useState<Capture>();
 
   useEffect(() => () => finishCapture(undefined), []);
-  useBackButton(capture !== undefined, () => void confirmRetake());
 
   /** The camera writes to the system's cache, which the system may empty at any time. */
   async function reviewCapture(cameraPath: string) {
@@ -50,6 +49,8 @@ export function CameraScreen() {
     const options = { title: `Discard this ${settings.mode}?`, confirmLabel: 'Discard' };
     if (await dialogs.confirmAction({ ...options, isDestructive: true })) discardCapture();
   }
+
+  useBackButton(capture !== undefined, () => void confirmRetake());
 
   function acceptCapture({ name, path }: Capture) {
     finishCapture({ name, path });
@@ -78,7 +79,7 @@ export function CameraScreen() {
           settings={settings}
           onChangeSettings={setSettings}
           onCapture={reviewCapture}
-          onClose={navigator.goBack}
+          onClose={() => navigator.goBack()}
         />
       )}
     </View>
