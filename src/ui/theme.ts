@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, type TextStyle } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
 const lightColors = {
   background: '#F4F5F7',
@@ -80,17 +81,16 @@ export function getTint(color: string, opacity = 0.13): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-function getTheme(): Theme {
+function getSystemTheme(): Theme {
   return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
+// One subscription serves every component, so that all of them change together.
+const themeStore = createStore(getSystemTheme);
+Appearance.addChangeListener(() => themeStore.setState(getSystemTheme(), true));
+
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getTheme);
+  return useSyncExternalStore(themeStore.subscribe, themeStore.getState);
 }
 
 /** Returns a hook that selects the style sheet of the current color scheme. */
