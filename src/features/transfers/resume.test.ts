@@ -62,9 +62,11 @@ describe.each(DIRECTIONS)('$direction', ({ direction, source, startTransfer, req
     const fullRequestCount = harness.server.countRequests(request);
     await harness[startTransfer]('large.bin');
     const hold = await holdAfter(harness, fullRequestCount * 0.8);
-    await waitUntil(
-      () => harness.queue.progress.getState()[harness.getTransfers()[1].id]?.bytesDone > 0,
-    );
+    const { id } = harness.getTransfers()[1];
+    await waitUntil(() => harness.queue.progress.getState()[id]?.bytesDone > 0);
+    // The resume state is written in the background; a kill before that restarts from zero.
+    const { privateData } = harness.fileSystem.directories;
+    await waitUntil(() => fs.existsSync(`${privateData}/transfers/${id}/resume.json`));
     return { harness, hold, fullRequestCount };
   }
 
