@@ -1,4 +1,5 @@
 import type { ProtocolEngine } from '@engine';
+import { setTimeout } from 'node:timers/promises';
 
 import type { DemoSite } from '../demo/demo-sites';
 import { createHost, type Host } from './create-host';
@@ -42,8 +43,13 @@ export async function startLaunch(dataDirectory: string, sites: DemoSite[]): Pro
   return {
     host: { ...host, engine, fileSystem },
     async endLaunch() {
+      // A save can be queued behind the running one. It starts before the timer fires.
+      while (pendingCalls.size > 0) {
+        await Promise.allSettled([...pendingCalls]);
+        await setTimeout(0);
+      }
       hasEnded = true;
-      await Promise.allSettled([...pendingCalls, ...resources.map((resource) => resource.close())]);
+      await Promise.allSettled(resources.map((resource) => resource.close()));
     },
   };
 }

@@ -58,6 +58,7 @@ test('the bar says why transfers are paused', async () => {
 
 test('an unfinished transfer continues after a relaunch', async () => {
   const { app, hold } = await startHeldDownload();
+  await hold.waitUntilHeld();
 
   await app.launch();
   hold.release();
