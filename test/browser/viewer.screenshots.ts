@@ -6,7 +6,7 @@ import { dragBy, getDocumentFrame, openLocalFile, openRemoteFile } from './viewe
 
 const readPhoto = (app) => fs.readFileSync(app.website.getPath('uploads/storefront.jpg'));
 
-test('log @screenshot', async ({ app, page, captureScreen }) => {
+test('log', async ({ app, page, captureScreen }) => {
   const text = `${app.website.readText('error.log').trim()}\n`.repeat(3000);
   writeHugeLog(app.website.getPath('error.log'), text);
   await openRemoteFile(app, 'error.log');
@@ -38,14 +38,14 @@ test('large text @screenshot @phone', async ({ app, page, captureScreen }) => {
   await captureScreen('viewer-text');
 });
 
-test('image @screenshot', async ({ app, page, captureScreen }) => {
+test('image', async ({ app, page, captureScreen }) => {
   app.localFiles.writeFile('terrace.jpg', readPhoto(app));
   await openLocalFile(app, 'storefront.jpg', readPhoto(app));
   await page.getByText(/^1 of 2 · /).waitFor();
   await captureScreen('viewer-image');
 });
 
-test('PDF @screenshot', async ({ app, page, captureScreen }) => {
+test('PDF', async ({ app, page, captureScreen }) => {
   await openRemoteFile(app, 'menu.pdf', readFixture('menu.pdf'));
   await page.locator('canvas[aria-busy=false]').first().waitFor();
   await captureScreen('viewer-pdf');
@@ -57,19 +57,19 @@ test('locked PDF @screenshot @phone', async ({ app, page, captureScreen }) => {
   await captureScreen('viewer-pdf-locked');
 });
 
-test('document @screenshot', async ({ app, page, captureScreen }) => {
+test('document', async ({ app, page, captureScreen }) => {
   await openLocalFile(app, 'menu.docx', readFixture('menu.docx'));
   await getDocumentFrame(page).getByText('Spring menu').waitFor();
   await captureScreen('viewer-document');
 });
 
-test('slides @screenshot', async ({ app, page, captureScreen }) => {
+test('slides', async ({ app, page, captureScreen }) => {
   await openLocalFile(app, 'review.pptx', readFixture('review.pptx'));
   await page.getByText('Slide 1 of 8').waitFor();
   await captureScreen('viewer-slides');
 });
 
-test('spreadsheet @screenshot', async ({ app, page, captureScreen }) => {
+test('spreadsheet', async ({ app, page, captureScreen }) => {
   await openLocalFile(app, 'orders.xlsx', readFixture('orders.xlsx'));
   await app.getControl('Crème brûlée tart', 'gridcell').first().click();
   await captureScreen('viewer-spreadsheet');
@@ -122,7 +122,7 @@ test('states @screenshot @phone', async ({ app, page, captureScreen }) => {
   await captureScreen('viewer-offline');
 });
 
-test('image editor @screenshot', async ({ app, page, captureScreen }) => {
+test('image editor', async ({ app, page, captureScreen }) => {
   await openRemoteFile(app, 'storefront.jpg', readPhoto(app));
   await app.pressControl('Edit');
   await app.pressControl('4:3', 'radio');
